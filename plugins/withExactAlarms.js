@@ -1,0 +1,3 @@
+module.exports = function withExactAlarms(config) {
+  return config;
+};

@@ -1,0 +1,3 @@
+module.exports = function withPrivacy(config) {
+  return config;
+};
