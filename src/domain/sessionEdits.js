@@ -1,0 +1,55 @@
+import { findTrimmedEdge, hasOverlap } from './ranges';
+import { amendRecord, updateRecord } from './records';
+import {
+  findOverlappingSession,
+  isRunningSession,
+  validateEnteredRange,
+  validateNote,
+  validateSessionPriority,
+} from './sessionRules';
+
+/** An edit that leaves the session running is an amendment, so that a stop in transit still wins. */
+export function applySessionEdit(session, changes, now) {
+  const remainsRunning = isRunningSession(session) && isRunningSession({ ...session, ...changes });
+  return remainsRunning ? amendRecord(session, changes) : updateRecord(session, changes, now);
+}
+
+/** Returns `{ session, edge }` for each neighbour in `trimSessionIds` that `range` partly overlaps. */
+export function getNeighbourTrims(range, neighbours, trimSessionIds) {
+  return neighbours
+    .filter((neighbour) => trimSessionIds.includes(neighbour.id) && hasOverlap(neighbour, range))
+    .map((neighbour) => ({ session: neighbour, edge: findTrimmedEdge(neighbour, range) }))
+    .filter((trim) => trim.edge !== null);
+}
+
+/**
+ * Returns the first error in the times of `session`, or null. Times equal to those of
+ * `storedSession` are always valid. The neighbours in `trimSessionIds` count as shortened.
+ */
+export function validateSessionTimes({ session, storedSession, neighbours, trimSessionIds, now }) {
+  if (session.startAt === storedSession?.startAt && session.endAt === storedSession.endAt) {
+    return null;
+  }
+  const rangeError = validateEnteredRange(session, now);
+  if (rangeError) return rangeError;
+
+  const trims = getNeighbourTrims(session, neighbours, trimSessionIds);
+  const untrimmed = neighbours.filter((other) => !trims.some((trim) => trim.session === other));
+  const overlappingSession = findOverlappingSession(session, untrimmed);
+  return overlappingSession ? { code: 'overlap', session: overlappingSession } : null;
+}
+
+/** Returns `{ sessions }` to store for a logged or edited `session`, or `{ error }`. */
+export function planSessionSave({ priority, ...edit }) {
+  const { session, neighbours, trimSessionIds, now } = edit;
+  const error =
+    validateSessionPriority(session, priority) ??
+    validateSessionTimes(edit) ??
+    validateNote(session.note);
+  if (error) return { error };
+
+  const trimmedSessions = getNeighbourTrims(session, neighbours, trimSessionIds).map((trim) =>
+    applySessionEdit(trim.session, trim.edge, now),
+  );
+  return { sessions: [...trimmedSessions, session] };
+}
