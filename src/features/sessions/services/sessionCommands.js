@@ -1,0 +1,61 @@
+import { findSession, listSessionsInRange } from '../../../database/sessionRepository';
+import { createRecord, hasChangedFields, updateRecord } from '../../../domain/records';
+import { applySessionEdit, planSessionSave } from '../../../domain/sessionEdits';
+import { normalizeNote } from '../../../domain/text';
+import { commitChanges } from '../../../store/commitChanges';
+import { defineCommand } from '../../../store/defineCommand';
+import { selectPriorityById } from '../../../store/selectors';
+import { createUndoStep } from './undoSessionWrite';
+
+/** Defines a command on the session with `parameters.id`, which is refused if that is deleted. */
+function defineSessionCommand(runCommand) {
+  return defineCommand((context, { id, ...parameters }) => {
+    const storedSession = findSession(context.database, id);
+    if (!storedSession || storedSession.deleted) return { error: { code: 'sessionMissing' } };
+    return runCommand(context, storedSession, parameters);
+  });
+}
+
+function commitValidSession(context, enteredSession, { storedSession, trimSessionIds = [] }) {
+  const session = { ...enteredSession, note: normalizeNote(enteredSession.note) };
+  const { sessions, error } = planSessionSave({
+    session,
+    storedSession,
+    trimSessionIds,
+    priority: selectPriorityById(context.getState(), session.priorityId),
+    neighbours: listSessionsInRange(context.database, session),
+    now: context.clock.now(),
+  });
+  if (error) return { error };
+  commitChanges(context, { sessions });
+  return { session };
+}
+
+/**
+ * Stores a past session and returns `{ session }`. The partly overlapping sessions in
+ * `trimSessionIds` are shortened in the same transaction.
+ */
+export const logSession = defineCommand((context, parameters) => {
+  const { priorityId, startAt, endAt, note, trimSessionIds } = parameters;
+  const { id = context.createId(), source = 'phone' } = parameters;
+  const session = createRecord(
+    { id, priorityId, startAt, endAt, note, source },
+    context.clock.now(),
+  );
+  return commitValidSession(context, session, { trimSessionIds });
+});
+
+/** Takes `{ id, changes, trimSessionIds }`. Fields outside `changes` keep their stored values. */
+export const editSession = defineSessionCommand((context, storedSession, parameters) => {
+  const { changes, trimSessionIds } = parameters;
+  if (!hasChangedFields(storedSession, changes)) return { session: storedSession };
+  const session = applySessionEdit(storedSession, changes, context.clock.now());
+  return commitValidSession(context, session, { storedSession, trimSessionIds });
+});
+
+/** Takes `{ id }`. Returns `{ undoSteps }`. */
+export const deleteSession = defineSessionCommand((context, storedSession) => {
+  const tombstone = updateRecord(storedSession, { deleted: true }, context.clock.now());
+  commitChanges(context, { sessions: [tombstone] });
+  return { undoSteps: [createUndoStep(tombstone, { deleted: false })] };
+});

@@ -1,0 +1,55 @@
+import { getDayStartAt } from '../domain/time';
+import { translate } from './translate';
+
+/**
+ * Returns functions that format instants for the device's locale, relative to `todayStartAt`.
+ * Intl captures the time zone, so the result is recreated whenever the locale is reloaded.
+ */
+export function createDateFormatter({ languageTag, uses24HourClock }, todayStartAt) {
+  // Constructing an Intl.DateTimeFormat is slow, and a background launch needs almost none.
+  function createLazyFormat(options) {
+    let format;
+    return (at) => {
+      format ??= new Intl.DateTimeFormat(languageTag, options);
+      return format.format(at);
+    };
+  }
+
+  /** The returned function adds the year to a date outside the current one. */
+  function createDateFormat(options) {
+    const formatWithoutYear = createLazyFormat(options);
+    const formatWithYear = createLazyFormat({ ...options, year: 'numeric' });
+    const currentYear = new Date(todayStartAt).getFullYear();
+    return (at) =>
+      new Date(at).getFullYear() === currentYear ? formatWithoutYear(at) : formatWithYear(at);
+  }
+
+  const hourOptions = uses24HourClock
+    ? { hour: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', hourCycle: 'h12' };
+  const formatTime = createLazyFormat({ ...hourOptions, minute: '2-digit' });
+
+  return {
+    formatTime,
+    formatHour: createLazyFormat(hourOptions),
+    formatWeekday: createLazyFormat({ weekday: 'short' }),
+    formatMonthDay: createDateFormat({ day: 'numeric', month: 'long' }),
+    formatShortMonthDay: createDateFormat({ day: 'numeric', month: 'short' }),
+    formatShortDate: createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
+    formatLongDate: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
+
+    /** Returns "09:00 – 11:05", or "15:00 – now" when `endAt` is null. */
+    formatRange: ({ startAt, endAt }) =>
+      translate('time.range', {
+        start: formatTime(startAt),
+        end: endAt === null ? translate('time.now') : formatTime(endAt),
+      }),
+
+    /** Returns 'today', 'yesterday' or 'other', for selecting a string by the day of `at`. */
+    getRelativeDay(at) {
+      const dayStartAt = getDayStartAt(at);
+      if (dayStartAt === todayStartAt) return 'today';
+      return dayStartAt === getDayStartAt(todayStartAt, -1) ? 'yesterday' : 'other';
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isActivePriority } from '../domain/priorityRules';
+import { isRunningSession } from '../domain/sessionRules';
+import { getDayTotals, getPriorityUsages } from '../domain/usage';
+import { createDateFormatter } from '../i18n/createDateFormatter';
+import { translate } from '../i18n/translate';
+
+export const selectOpenErrorCode = (state) => state.data.openErrorCode;
+export const selectDataVersion = (state) => state.data.dataVersion;
+export const selectNow = (state) => state.data.now;
+export const selectTodayStartAt = (state) => state.data.dayStartAt;
+export const selectSettings = (state) => state.data.settings;
+export const selectAppearance = (state) => state.data.settings.appearance;
+export const selectNeglectHour = (state) => state.data.settings.neglectHour;
+export const selectTodaySessions = (state) => state.data.todaySessions;
+export const selectLocale = (state) => state.device.locale;
+export const selectForegroundCount = (state) => state.device.foregroundCount;
+export const selectNotificationPermission = (state) => state.device.notificationPermission;
+
+/** Returns the active and archived priorities in the user's order. */
+export const selectPriorities = (state) => state.data.priorities;
+
+export const selectPriorityById = (state, id) =>
+  selectPriorities(state).find((priority) => priority.id === id);
+
+export const selectActivePriorities = createSelector([selectPriorities], (priorities) =>
+  priorities.filter(isActivePriority),
+);
+
+export const selectRunningSession = (state) =>
+  selectTodaySessions(state).find(isRunningSession) ?? null;
+
+export const selectPriorityUsages = createSelector(
+  [selectPriorities, selectTodaySessions, selectNeglectHour, selectNow],
+  (priorities, sessions, neglectHour, now) =>
+    getPriorityUsages({ priorities, sessions, neglectHour, now }),
+);
+
+export const selectDayTotals = createSelector([selectPriorityUsages], getDayTotals);
+
+export const selectDateFormatter = createSelector(
+  [selectLocale, selectTodayStartAt],
+  createDateFormatter,
+);
+
+/** Returns the user's sentence for a command's `error`, naming `error.session` when it has one. */
+export function selectErrorMessage(state, { code, session, ...details }) {
+  if (!session) return translate(`errors.${code}`, details);
+  return translate(`errors.${code}`, {
+    name: selectPriorityById(state, session.priorityId).name,
+    range: selectDateFormatter(state).formatRange(session),
+  });
+}
