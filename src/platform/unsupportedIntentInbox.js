@@ -1,1 +1,5 @@
-export const unsupportedIntentInbox = {};
+/** For platforms without App Intents. No entry ever arrives, so none is completed. */
+export const unsupportedIntentInbox = {
+  listEntries: async () => [],
+  onEntry: () => () => {},
+};

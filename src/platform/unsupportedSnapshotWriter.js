@@ -1,1 +1,4 @@
-export const unsupportedSnapshotWriter = {};
+/** For platforms without widgets or a Live Activity. */
+export const unsupportedSnapshotWriter = {
+  async writeSnapshot() {},
+};
