@@ -93,7 +93,8 @@ export function planIntentStart({ priorityId, issuedAt, sessions, now }) {
   const endAt = coversIssuedAt ? session.endAt : session.startAt;
   if (endAt !== null && endAt <= now) {
     const trimSessionIds = isNewerSession(session, issuedAt) ? [] : [session.id];
-    return { action: 'log', endAt, trimSessionIds };
+    const maxEndAt = issuedAt + MAX_ENTERED_DURATION_MS;
+    return { action: 'log', endAt: Math.min(endAt, maxEndAt), trimSessionIds };
   }
 
   const runningSession = sessions.find(isRunningSession);
