@@ -77,7 +77,7 @@ export function createTestApp({ now = '12:00', permission, promptAnswer, ...over
     },
 
     listPriorities: () => selectPriorities(app.getState()),
-    listSessions: () => listSessionsInRange(app.database, { startAt: 0, endAt: null }),
+    listSessions: () => listSessionsInRange(app.getDatabase(), { startAt: 0, endAt: null }),
     getUsage: (priority) =>
       selectPriorityUsages(app.getState()).find((usage) => usage.priority.id === priority.id),
   };
