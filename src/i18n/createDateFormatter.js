@@ -29,27 +29,43 @@ export function createDateFormatter({ languageTag, uses24HourClock }, todayStart
     : { hour: 'numeric', hourCycle: 'h12' };
   const formatTime = createLazyFormat({ ...hourOptions, minute: '2-digit' });
 
+  const formatShortDate = createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+
+  /** Returns 'today', 'yesterday' or 'other', for selecting a string by the day of `at`. */
+  function getRelativeDay(at) {
+    const dayStartAt = getDayStartAt(at);
+    if (dayStartAt === todayStartAt) return 'today';
+    return dayStartAt === getDayStartAt(todayStartAt, -1) ? 'yesterday' : 'other';
+  }
+
+  function createRelativeFormat(key) {
+    return (at) =>
+      translate(`${key}.${getRelativeDay(at)}`, {
+        date: formatShortDate(at),
+        time: formatTime(at),
+      });
+  }
+
   return {
+    getRelativeDay,
     formatTime,
+    formatShortDate,
     formatHour: createLazyFormat(hourOptions),
     formatWeekday: createLazyFormat({ weekday: 'short' }),
     formatMonthDay: createDateFormat({ day: 'numeric', month: 'long' }),
     formatShortMonthDay: createDateFormat({ day: 'numeric', month: 'short' }),
-    formatShortDate: createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
     formatLongDate: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
-
+    /** Returns "since 15:00" or "since yesterday, 21:30". */
+    formatSince: createRelativeFormat('time.since'),
+    /** Returns "today at 15:00" or "Wed 6 Jan at 21:30". */
+    formatDayAndTime: createRelativeFormat('time.dayAndTime'),
+    /** Uses a fixed date, because today can lack `hour` when daylight saving begins. */
+    formatHourOfDay: (hour) => formatTime(new Date(2001, 0, 1, hour).getTime()),
     /** Returns "09:00 – 11:05", or "15:00 – now" when `endAt` is null. */
     formatRange: ({ startAt, endAt }) =>
       translate('time.range', {
         start: formatTime(startAt),
         end: endAt === null ? translate('time.now') : formatTime(endAt),
       }),
-
-    /** Returns 'today', 'yesterday' or 'other', for selecting a string by the day of `at`. */
-    getRelativeDay(at) {
-      const dayStartAt = getDayStartAt(at);
-      if (dayStartAt === todayStartAt) return 'today';
-      return dayStartAt === getDayStartAt(todayStartAt, -1) ? 'yesterday' : 'other';
-    },
   };
 }

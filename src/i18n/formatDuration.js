@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../domain/time';
+import { countWholeMinutes, MINUTE_MS, SECOND_MS } from '../domain/time';
 import { translate } from './translate';
 
 function joinHoursAndMinutes(totalMinutes, style) {
@@ -20,6 +20,12 @@ export function formatDuration(totalMinutes) {
 /** Returns "1 hour 15 minutes", for screen readers and Siri. */
 export function formatSpokenDuration(totalMinutes) {
   return joinHoursAndMinutes(totalMinutes, 'spoken');
+}
+
+/** Returns the length of one session, which reads "<1m" rather than "0m". */
+export function formatSessionLength(durationMs) {
+  if (durationMs < MINUTE_MS) return translate('time.underMinute');
+  return formatDuration(countWholeMinutes(durationMs));
 }
 
 /** Returns "35m left", or "over by 10m" for a negative `remainingMin`. */

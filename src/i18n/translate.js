@@ -6,6 +6,7 @@ import errors from './locales/en/errors.json';
 import intents from './locales/en/intents.json';
 import priorities from './locales/en/priorities.json';
 import recovery from './locales/en/recovery.json';
+import restore from './locales/en/restore.json';
 import sessions from './locales/en/sessions.json';
 import settings from './locales/en/settings.json';
 import sync from './locales/en/sync.json';
@@ -20,6 +21,7 @@ const translation = {
   intents,
   priorities,
   recovery,
+  restore,
   sessions,
   settings,
   sync,

@@ -1,0 +1,41 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** `tone` is 'danger', 'warning' or 'accent'. Each of `actions` is `{ label, onPress }`. */
+export function Notice({ tone, icon: Icon = CircleAlert, message, actions = [] }) {
+  const { colors } = useTheme();
+  useAnnouncement(message);
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[`${tone}Muted`] }]}>
+      <View style={styles.icon}>
+        <Icon size={18} color={colors[tone]} />
+      </View>
+      <View style={styles.content}>
+        <AppText role="alert" variant="label" weight="regular" color={tone} style={styles.message}>
+          {message}
+        </AppText>
+        {actions.map(({ label, onPress }) => (
+          <Touchable key={label} aria-label={label} onPress={onPress} style={styles.action}>
+            <AppText variant="label" color={tone} style={styles.actionLabel}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 10, paddingHorizontal: 14, borderRadius: RADIUS.control },
+  icon: { paddingTop: 13 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  action: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});
