@@ -1,12 +1,13 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { dataSlice } from './dataSlice';
 import { deviceSlice } from './deviceSlice';
+import { longSessionSlice } from './longSessionSlice';
 import { syncSlice } from './syncSlice';
 
 /** `services` is the third argument of every thunk. */
 export function createStore(services) {
   return configureStore({
-    reducer: { data: dataSlice.reducer, device: deviceSlice.reducer, sync: syncSlice.reducer },
+    reducer: combineSlices(dataSlice, deviceSlice, longSessionSlice, syncSlice),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
