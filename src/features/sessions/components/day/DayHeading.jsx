@@ -1,0 +1,59 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../../components/AppText';
+import { IconButton } from '../../../../components/IconButton';
+import { SPACING } from '../../../../constants/theme';
+import { countWholeMinutes, getDayStartAt } from '../../../../domain/time';
+import { sumUsedMs } from '../../../../domain/usage';
+import { useDateFormatter } from '../../../../hooks/useDateFormatter';
+import { formatDuration, formatSpokenDuration } from '../../../../i18n/formatDuration';
+import { selectNow } from '../../../../store/selectors';
+
+export function DayHeading({ day, sessions, onSelectDay }) {
+  const { t } = useTranslation();
+  const { getRelativeDay, formatMonthDay, formatLongDate } = useDateFormatter();
+  const totalMin = countWholeMinutes(sumUsedMs(sessions, day, useSelector(selectNow)));
+  const relativeDay = getRelativeDay(day.startAt);
+  const title = t(`sessions.dayTitle.${relativeDay}`, {
+    monthDay: formatMonthDay(day.startAt),
+    date: formatLongDate(day.startAt),
+  });
+  const formatSummary = (formatMinutes) =>
+    t('sessions.daySummary', { count: sessions.length, duration: formatMinutes(totalMin) });
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <AppText role="heading" aria-live="polite" variant="cardHeading">
+          {title}
+        </AppText>
+        <AppText
+          variant="detail"
+          color="textMuted"
+          aria-label={formatSummary(formatSpokenDuration)}
+        >
+          {formatSummary(formatDuration)}
+        </AppText>
+      </View>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('sessions.previousDay')}
+        onPress={() => onSelectDay(getDayStartAt(day.startAt, -1))}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={t('sessions.nextDay')}
+        disabled={relativeDay === 'today'}
+        onPress={() => onSelectDay(day.endAt)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: SPACING.md },
+  texts: { flex: 1, paddingLeft: SPACING.xs },
+});

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { ChipGroup } from '../../../../components/ChipGroup';
+import { Field } from '../../../../components/Field';
+import { Sheet, SHEET_PADDING } from '../../../../components/sheet/Sheet';
+import { SheetActions } from '../../../../components/sheet/SheetActions';
+import { TextField } from '../../../../components/TextField';
+import { getNoteLength, MAX_NOTE_LENGTH, validateNote } from '../../../../domain/sessionRules';
+import { normalizeNote } from '../../../../domain/text';
+import { useErrorMessage } from '../../../../hooks/useErrorMessage';
+import { selectPriorities } from '../../../../store/selectors';
+import { useRangeForm } from '../../hooks/useRangeForm';
+import { TimeField } from './TimeField';
+
+/** The sheet of Log Session and Session Edit. `onSave` receives the fields and `trimSessionIds`. */
+export function SessionForm({
+  title,
+  storedSession,
+  initialRange = storedSession,
+  dayAt,
+  failureMessage,
+  onSave,
+  onDelete,
+}) {
+  const { t } = useTranslation();
+  const priorities = useSelector(selectPriorities).filter(
+    (priority) => !priority.archived || priority.id === storedSession?.priorityId,
+  );
+  const initialNote = storedSession?.note ?? null;
+  const [priorityId, setPriorityId] = useState(() => storedSession?.priorityId ?? priorities[0].id);
+  const [noteText, setNoteText] = useState(initialNote ?? '');
+  const rangeForm = useRangeForm({ initialRange, storedSession, dayAt });
+  const note = normalizeNote(noteText);
+  const noteErrorMessage = useErrorMessage(validateNote(note));
+
+  const saveAction = {
+    label: t('sessions.form.save'),
+    disabled: rangeForm.error !== null || noteErrorMessage !== null,
+    onPress: () => onSave({ priorityId, ...rangeForm.range, note }, rangeForm.trimSessionIds),
+  };
+
+  return (
+    <Sheet
+      title={title}
+      hasUnsavedText={note !== initialNote}
+      failureMessage={failureMessage}
+      footer={
+        <SheetActions
+          primaryAction={saveAction}
+          destructiveAction={onDelete && { label: t('common.delete'), onPress: onDelete }}
+        />
+      }
+    >
+      <Field label={t('sessions.form.priority')}>
+        <ChipGroup
+          label={t('sessions.form.priority')}
+          options={priorities}
+          selectedId={priorityId}
+          parentPadding={SHEET_PADDING}
+          onSelect={setPriorityId}
+        />
+      </Field>
+      <TimeField rangeForm={rangeForm} />
+      <TextField
+        multiline
+        label={t('sessions.form.note')}
+        placeholder={t('sessions.form.notePlaceholder')}
+        value={noteText}
+        length={getNoteLength(note)}
+        maxLength={MAX_NOTE_LENGTH}
+        errorMessage={noteErrorMessage}
+        onChangeText={setNoteText}
+      />
+    </Sheet>
+  );
+}

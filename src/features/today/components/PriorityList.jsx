@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText';
+import { SPACING } from '../../../constants/theme';
+import { useBottomInsets } from '../../../hooks/useBottomInsets';
+import { formatDuration, formatSpokenDuration } from '../../../i18n/formatDuration';
+import { selectDayTotals, selectPriorityUsages } from '../../../store/selectors';
+import { PriorityRow } from './PriorityRow';
+
+// The list begins behind the banner, so that rows scroll out of sight under its rounded corners.
+const BANNER_OVERLAP = 28;
+
+export function PriorityList() {
+  const { t } = useTranslation();
+  const { tabBarInset } = useBottomInsets();
+  const usages = useSelector(selectPriorityUsages);
+  const totals = useSelector(selectDayTotals);
+  const formatTotals = (formatMinutes) =>
+    t('today.totals', {
+      used: formatMinutes(totals.usedMin),
+      budget: formatMinutes(totals.budgetMin),
+    });
+
+  return (
+    <ScrollView
+      style={styles.list}
+      contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}
+    >
+      <View style={styles.heading}>
+        <AppText role="heading" variant="cardHeading">
+          {t('priorities.title')}
+        </AppText>
+        <AppText variant="detail" color="textMuted" aria-label={formatTotals(formatSpokenDuration)}>
+          {formatTotals(formatDuration)}
+        </AppText>
+      </View>
+      {usages.map(({ priority, usedMin, isRunning, isNeglected }) => (
+        <PriorityRow
+          key={priority.id}
+          priorityId={priority.id}
+          name={priority.name}
+          colour={priority.colour}
+          budgetMin={priority.dailyBudgetMin}
+          usedMin={usedMin}
+          isRunning={isRunning}
+          isNeglected={isNeglected}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginTop: -BANNER_OVERLAP },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: BANNER_OVERLAP + SPACING.lg,
+  },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
+  },
+});
