@@ -1,4 +1,4 @@
-const SQLITE_FULL_MESSAGE = 'database or disk is full';
+import { isDiskFullError } from '../database/sqliteErrors';
 
 /**
  * Returns a thunk creator for the synchronous `runCommand(context, parameters)`, where `context` is
@@ -13,7 +13,7 @@ export function defineCommand(runCommand) {
       return runCommand({ ...services, dispatch, getState }, parameters);
     } catch (cause) {
       services.reportError(cause);
-      const code = cause.message.includes(SQLITE_FULL_MESSAGE) ? 'storageFull' : 'writeFailed';
+      const code = isDiskFullError(cause) ? 'storageFull' : 'writeFailed';
       return { error: { code, cause } };
     }
   };

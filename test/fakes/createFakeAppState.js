@@ -1,6 +1,13 @@
 import { createEmitter } from './createEmitter';
 
 export function createFakeAppState() {
-  const { addListener, emit } = createEmitter();
-  return { onForeground: addListener, enterForeground: emit };
+  const foregroundEmitter = createEmitter();
+  const urlEmitter = createEmitter();
+  return {
+    onForeground: foregroundEmitter.addListener,
+    onOpenUrl: urlEmitter.addListener,
+
+    enterForeground: foregroundEmitter.emit,
+    openUrl: urlEmitter.emit,
+  };
 }
