@@ -10,7 +10,9 @@ export function isNotDatabaseError(error) {
   return error.message.includes('file is not a database');
 }
 
-/** SQLITE_CORRUPT */
+/** SQLITE_CORRUPT, or an invalid schema format number in the header */
 export function isCorruptionError(error) {
-  return /database disk image is malformed|malformed database schema/.test(error.message);
+  return /disk image is malformed|malformed database schema|unsupported file format/.test(
+    error.message,
+  );
 }

@@ -3,6 +3,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseSync } from 'expo-sqlite';
 
+// By default, closing also finalizes the statements of an FTS table that a SQLite tool added, which
+// FTS then finalizes again in a native crash: https://github.com/expo/expo/issues/38168
+const OPEN_OPTIONS = { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false };
+
 function getRootDirectory() {
   return new Directory(Paths.cache, 'database-copies');
 }
@@ -28,7 +32,7 @@ export function createCopy(fileName, writeFile) {
 
 export function openCopy({ uri }) {
   const file = new File(uri);
-  return openDatabaseSync(file.name, { useNewConnection: true }, file.parentDirectory.uri);
+  return openDatabaseSync(file.name, OPEN_OPTIONS, file.parentDirectory.uri);
 }
 
 export function deleteCopiesCreatedBefore(cutoffAt) {

@@ -53,7 +53,7 @@ test('openCopy opens the copy in a new connection', async () => {
 
   expect(openDatabaseSync).toHaveBeenCalledWith(
     'import.sqlite',
-    { useNewConnection: true },
+    { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false },
     'file:///mock/cache/database-copies/1000',
   );
 });

@@ -102,6 +102,7 @@ describe.each([
   ['a file truncated to its header', 'fileDamaged', () => truncateSync(filePath, 100)],
   ['a file truncated by a page', 'fileDamaged', () => truncateBy(PAGE_BYTE_COUNT)],
   ['a file truncated by a byte', 'fileDamaged', () => truncateBy(1)],
+  ['a corrupt schema format number', 'fileDamaged', () => corruptFile(filePath, 47, 48)],
   ['a corrupt schema page', 'fileDamaged', () => corruptFile(filePath, 100, PAGE_BYTE_COUNT)],
   [
     'a corrupt table page',

@@ -51,6 +51,7 @@ test.each([
   ],
   ['the header of a reimported dump', 'PRAGMA application_id = 0; PRAGMA user_version = 0'],
   ['an extra table and view', 'CREATE TABLE SessionOrder (a); CREATE VIEW Report AS SELECT 1'],
+  ['a full-text table', 'CREATE VIRTUAL TABLE NoteSearch USING fts5(note)'],
   ['extra columns', 'ALTER TABLE Session ADD mood DEFAULT 3; ALTER TABLE Priority ADD icon'],
   [
     'the other tables dropped',
