@@ -1,31 +1,6 @@
 // Reads the live rows of a picked export through its own connection, `source`. A SQLite tool may
 // have changed any value, constraint or index, so the records are unvalidated.
-
-export const REQUIRED_COLUMNS = {
-  Priority: [
-    'id',
-    'name',
-    'colour',
-    'dailyBudgetMin',
-    'alarmLeadMin',
-    'sortOrder',
-    'archived',
-    'createdAt',
-    'updatedAt',
-    'deleted',
-  ],
-  Session: [
-    'id',
-    'priorityId',
-    'startAt',
-    'endAt',
-    'note',
-    'source',
-    'createdAt',
-    'updatedAt',
-    'deleted',
-  ],
-};
+import { RECORD_COLUMNS } from './recordColumns';
 
 export const SESSION_BATCH_SIZE = 2000;
 
@@ -40,7 +15,7 @@ const BOOLEAN_BY_INTEGER = new Map([
  * separately. Omits a row that holds a BLOB, which is invalid and has no JSON form.
  */
 function queryLiveRows(source, { table, condition = 'TRUE', order, parameters = [] }) {
-  const columns = REQUIRED_COLUMNS[table];
+  const columns = RECORD_COLUMNS[table];
   const members = columns.map((column) => `'${column}', ${column}`).join(', ');
   const types = columns.map((column) => `typeof(${column})`).join(', ');
   const { rowsJson } = source.getFirstSync(

@@ -1,8 +1,8 @@
 // Each function handles a whole batch in one statement, passed as one JSON text, because
 // expo-sqlite has a fixed cost for each call and for each bound or returned value.
-import { REQUIRED_COLUMNS } from './exportReader';
+import { RECORD_COLUMNS } from './recordColumns';
 
-const COLUMNS = REQUIRED_COLUMNS.Session;
+const COLUMNS = RECORD_COLUMNS.Session;
 
 /** Returns a Map from id to `{ updatedAt, deleted }` for those of `sessions` that are stored. */
 export function findSessionVersions(database, sessions) {
@@ -35,12 +35,14 @@ export function excludeStoredOverlaps(database, sessions) {
 }
 
 export function upsertSessions(database, sessions) {
-  const values = COLUMNS.map((column) => `value ->> '${column}'`);
+  const values = COLUMNS.map((column) => `record ->> '${column}'`);
   const assignments = COLUMNS.map((column) => `${column} = excluded.${column}`);
+  // MATERIALIZED parses each record once rather than once for each column.
   // Without a WHERE clause, SQLite would parse ON CONFLICT as the start of a join constraint.
   database.runSync(
-    `INSERT INTO Session (${COLUMNS.join(', ')})
-     SELECT ${values.join(', ')} FROM json_each(?) WHERE TRUE
+    `WITH Batch AS MATERIALIZED (SELECT jsonb(value) AS record FROM json_each(?))
+     INSERT INTO Session (${COLUMNS.join(', ')})
+     SELECT ${values.join(', ')} FROM Batch WHERE TRUE
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
     [JSON.stringify(sessions)],
   );

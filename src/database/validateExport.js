@@ -1,9 +1,9 @@
-import { REQUIRED_COLUMNS } from './exportReader';
 import { APPLICATION_ID, SCHEMA_VERSION } from './migrations';
 import { readSchemaVersion } from './prepareDatabase';
+import { RECORD_COLUMNS } from './recordColumns';
 
 function hasRequiredColumns(source) {
-  return Object.entries(REQUIRED_COLUMNS).every(([table, columns]) => {
+  return Object.entries(RECORD_COLUMNS).every(([table, columns]) => {
     const { columnCount } = source.getFirstSync(
       `SELECT COUNT(*) AS columnCount
        FROM pragma_table_list(?1) AS tableEntry, pragma_table_info(?1) AS columnEntry
