@@ -1,6 +1,5 @@
 import { copyFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { listSessionsInRange } from '../../src/database/sessionRepository';
 import { exportDatabase } from '../../src/features/backup/services/exportDatabase';
 import { pickExportFile } from '../../src/features/backup/services/pickExportFile';
 import { restoreExportFile } from '../../src/features/backup/services/restoreCommands';
@@ -29,7 +28,6 @@ export function createFileTestApp({ databasePath = createTemporaryPath(), ...opt
 
   return Object.assign(app, {
     databasePath,
-    listSessions: () => listSessionsInRange(app.getDatabase(), { startAt: 0, endAt: null }),
 
     /** Resolves to the path of what a receiving app gets: the shared file with nothing beside it. */
     async exportFile() {
