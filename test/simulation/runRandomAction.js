@@ -24,6 +24,10 @@ function definePacketFault(transformPacket) {
   };
 }
 
+function dropAllPackets({ packets }) {
+  packets.length = 0;
+}
+
 const dropPacket = definePacketFault(() => []);
 const duplicatePacket = definePacketFault((packet) => [packet, packet]);
 const truncatePacket = definePacketFault((packet) => [
@@ -31,15 +35,15 @@ const truncatePacket = definePacketFault((packet) => [
 ]);
 
 /** Deleting an app also deletes its queued transfers. */
-async function reinstallWatchApp({ packets, runWatchCommand }) {
-  packets.length = 0;
-  await runWatchCommand('install');
+async function reinstallWatchApp(simulation) {
+  dropAllPackets(simulation);
+  await simulation.runWatchCommand('install');
 }
 
 /** Both devices purge before they meet again, so only their outboxes hold the unsynced writes. */
 async function separateBeyondRetention(simulation) {
   await simulation.setReachable(false);
-  simulation.packets.length = 0;
+  dropAllPackets(simulation);
   simulation.updateTime({ now: simulation.time.now + 31 * DAY_MS });
   await simulation.phone.restart();
   await simulation.runWatchCommand('restart');
@@ -54,6 +58,7 @@ const WEIGHTED_ACTIONS = [
   [36, ({ deliverPackets, random }) => deliverPackets(1 + random.drawInteger(8))],
   [12, ({ setReachable, random }) => setReachable(random.pickItem([true, true, false]))],
   [10, dropPacket],
+  [8, dropAllPackets],
   [8, duplicatePacket],
   [2, truncatePacket],
   [26, advanceTime],
