@@ -21,7 +21,6 @@ const BACKGROUND_TASKS = [
   startSnapshots,
   startIntents,
   startSync,
-  startExportCleanup,
 ];
 
 /**
@@ -63,5 +62,7 @@ export function createRuntime(dependencies) {
 
   store.dispatch(localeLoaded(services.getLocale()));
   openDatabase();
+  // An export can also be made while the database fails to open.
+  startExportCleanup(runtime);
   return runtime;
 }

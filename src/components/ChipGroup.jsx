@@ -1,8 +1,8 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from './Chip';
 
-// The selected chip is scrolled to this distance from the left edge, past its neighbour's end.
+// The row opens with the selected chip at this distance from its left edge.
 const SELECTED_CHIP_OFFSET = 140;
 
 /**
@@ -11,6 +11,7 @@ const SELECTED_CHIP_OFFSET = 140;
  */
 export function ChipGroup({ label, options, selectedId, parentPadding, isCompact, onSelect }) {
   const scrollViewRef = useRef(null);
+  const [initialSelectedId] = useState(selectedId);
 
   function scrollToChip({ nativeEvent }) {
     const x = Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_OFFSET);
@@ -35,7 +36,7 @@ export function ChipGroup({ label, options, selectedId, parentPadding, isCompact
           colour={colour}
           isCompact={isCompact}
           isSelected={id === selectedId}
-          onLayout={id === selectedId ? scrollToChip : undefined}
+          onLayout={id === initialSelectedId ? scrollToChip : undefined}
           onPress={() => onSelect(id)}
         />
       ))}

@@ -7,16 +7,22 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /** `tone` is 'danger', 'warning' or 'accent'. Each of `actions` is `{ label, onPress }`. */
-export function Notice({ tone, icon: Icon = CircleAlert, message, actions = [] }) {
+export function Notice({ tone, icon: Icon = CircleAlert, message, actions = [], ref }) {
   const { colors } = useTheme();
   useAnnouncement(message);
   return (
-    <View style={[styles.notice, { backgroundColor: colors[`${tone}Muted`] }]}>
+    <View ref={ref} style={[styles.notice, { backgroundColor: colors[`${tone}Muted`] }]}>
       <View style={styles.icon}>
         <Icon size={18} color={colors[tone]} />
       </View>
       <View style={styles.content}>
-        <AppText role="alert" variant="label" weight="regular" color={tone} style={styles.message}>
+        <AppText
+          role="alert"
+          variant="label"
+          weight="regular"
+          color={tone}
+          style={[styles.message, actions.length > 0 && styles.messageWithActions]}
+        >
           {message}
         </AppText>
         {actions.map(({ label, onPress }) => (
@@ -36,6 +42,8 @@ const styles = StyleSheet.create({
   icon: { paddingTop: 13 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  // An action that wraps below the message brings its own top padding.
+  messageWithActions: { paddingBottom: 0 },
   action: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

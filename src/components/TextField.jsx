@@ -13,7 +13,7 @@ export function TextField({ label, length, maxLength, errorMessage, ...inputProp
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const fieldRef = useRevealedRef(isFocused);
+  const fieldRef = useRevealedRef(errorMessage ?? isFocused);
   useAnnouncement(errorMessage);
 
   const validBorderColor = isFocused ? colors.accent : colors.surfaceMuted;

@@ -18,7 +18,7 @@ function createTextStyle(weight, fontSize, lineHeight, letterSpacing = 0) {
 }
 
 export const TYPOGRAPHY = {
-  timer: createTextStyle('bold', 44, 52, -1.2),
+  timer: createTextStyle('bold', 44, 48, -1.2),
   screenHeading: createTextStyle('bold', 28, 34, -0.8),
   sheetHeading: createTextStyle('bold', 22, 28, -0.5),
   cardHeading: createTextStyle('semibold', 18, 24, -0.3),

@@ -27,6 +27,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }, todayStart
   const hourOptions = uses24HourClock
     ? { hour: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', hourCycle: 'h12' };
+  const formatHour = createLazyFormat(hourOptions);
   const formatTime = createLazyFormat({ ...hourOptions, minute: '2-digit' });
 
   const formatShortDate = createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
@@ -50,7 +51,9 @@ export function createDateFormatter({ languageTag, uses24HourClock }, todayStart
     getRelativeDay,
     formatTime,
     formatShortDate,
-    formatHour: createLazyFormat(hourOptions),
+    formatHour,
+    /** Like formatHour, for the midnight that ends a day. */
+    formatDayEnd: (at) => (uses24HourClock ? '24' : formatHour(at)),
     formatWeekday: createLazyFormat({ weekday: 'short' }),
     formatMonthDay: createDateFormat({ day: 'numeric', month: 'long' }),
     formatShortMonthDay: createDateFormat({ day: 'numeric', month: 'short' }),

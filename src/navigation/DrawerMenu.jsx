@@ -1,4 +1,3 @@
-import { getDrawerStatusFromState } from '@react-navigation/drawer';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -40,7 +39,6 @@ export function DrawerMenu({ state, navigation }) {
 
   return (
     <ScrollView
-      aria-hidden={getDrawerStatusFromState(state) === 'closed'}
       alwaysBounceVertical={false}
       style={{ marginTop: insets.top, marginBottom: insets.bottom }}
       contentContainerStyle={styles.content}

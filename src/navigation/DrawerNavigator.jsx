@@ -1,4 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
@@ -11,6 +12,7 @@ import { useTodayLinks } from './useTodayLinks';
 const Drawer = createDrawerNavigator();
 
 export function DrawerNavigator() {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   useTodayLinks();
   useLongSessionPrompt();
@@ -22,6 +24,7 @@ export function DrawerNavigator() {
         drawerType: 'front',
         drawerStyle: styles.drawer,
         overlayColor: colors.backdrop,
+        overlayAccessibilityLabel: t('common.closeMenu'),
       }}
     >
       <Drawer.Screen name="Tabs" component={TabNavigator} />

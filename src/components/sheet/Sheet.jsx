@@ -17,15 +17,16 @@ export const SHEET_PADDING = 20;
 
 /**
  * The content of every `transparentModal` route. `children` scroll, while `failureMessage` and
- * `footer` stay above the keyboard. With `hasUnsavedText`, a dismissal asks first.
+ * `footer` stay above the keyboard. With `hasUnsavedText`, a dismissal asks first. The panel fits
+ * its content unless it has a `height`, and shrinks to the screen in both cases.
  */
-export function Sheet({ title, footer, failureMessage, hasUnsavedText = false, children }) {
+export function Sheet({ title, height, footer, failureMessage, hasUnsavedText = false, children }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const discardPrompt = useDiscardPrompt(hasUnsavedText);
   const { panelStyle, dragGesture } = useSheetMotion(requestDismissal);
-  const { scrollViewProps, setRevealedView } = useScrollReveal();
+  const { scrollViewProps, revealView } = useScrollReveal();
 
   // A toast from the screen behind would cover the footer.
   useEffect(dismissToast, []);
@@ -54,7 +55,7 @@ export function Sheet({ title, footer, failureMessage, hasUnsavedText = false, c
         onAccessibilityEscape={requestDismissal}
         style={[
           styles.panel,
-          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+          { height, backgroundColor: colors.surface, paddingBottom: insets.bottom },
           panelStyle,
         ]}
       >
@@ -65,7 +66,7 @@ export function Sheet({ title, footer, failureMessage, hasUnsavedText = false, c
           contentContainerStyle={styles.content}
           {...scrollViewProps}
         >
-          <RevealContext value={setRevealedView}>{children}</RevealContext>
+          <RevealContext value={revealView}>{children}</RevealContext>
         </ScrollView>
         <View style={styles.footer}>
           {failureMessage && <Notice tone="danger" message={failureMessage} />}

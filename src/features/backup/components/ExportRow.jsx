@@ -10,8 +10,8 @@ export function ExportRow() {
     <SettingRow
       hasDivider
       icon={Share}
-      title={t('settings.export.title')}
-      description={t(isExporting ? 'settings.export.busy' : 'settings.export.description')}
+      title={t('backup.export.title')}
+      description={t(isExporting ? 'backup.export.busy' : 'backup.export.description')}
       isBusy={isExporting}
       onPress={startExport}
     />

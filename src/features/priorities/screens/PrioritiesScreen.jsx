@@ -21,6 +21,8 @@ import { AddPriorityButton } from '../components/AddPriorityButton';
 import { ArchivedPriorities } from '../components/ArchivedPriorities';
 import { reorderPriorities } from '../services/priorityCommands';
 
+const OPAQUE_DRAGGED_ROW = { opacity: 1 };
+
 export function PrioritiesScreen({ navigation }) {
   const { t } = useTranslation();
   const runCommand = useCommandRunner();
@@ -59,6 +61,7 @@ export function PrioritiesScreen({ navigation }) {
         )}
         initialNumToRender={MAX_ACTIVE_PRIORITY_COUNT}
         panGesture={panGesture}
+        cellAnimations={OPAQUE_DRAGGED_ROW}
         shouldUpdateActiveItem
         onReorder={movePriority}
         ListHeaderComponent={

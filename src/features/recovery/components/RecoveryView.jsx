@@ -28,7 +28,7 @@ export function RecoveryView({ icon, textKey, onRetry }) {
             <Button
               variant="secondary"
               icon={Share}
-              label={t('settings.export.title')}
+              label={t('backup.export.title')}
               isBusy={isExporting}
               onPress={startExport}
             />

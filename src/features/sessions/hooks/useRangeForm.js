@@ -22,10 +22,12 @@ export function useRangeForm({ initialRange, storedSession, dayAt }) {
     listNeighbours: (range) => listSessionsInRange(database, range).filter(isNeighbour),
   };
 
-  const [draft, setDraft] = useState(() =>
+  const [editedDraft, setDraft] = useState(() =>
     initialRange ? createFixedDraft(initialRange) : createSuggestedDraft(context),
   );
   const [trimSessionIds, setTrimSessionIds] = useState([]);
+  // A running session can be stopped elsewhere while its form is open.
+  const draft = { ...editedDraft, endAt: editedDraft.endAt ?? storedSession.endAt };
   const range = { startAt: draft.startAt, endAt: draft.endAt };
   const neighbours = useDatabaseQuery(listSessionsNearStart, range).filter(isNeighbour);
 

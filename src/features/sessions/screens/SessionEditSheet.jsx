@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { findSession } from '../../../database/sessionRepository';
 import { getChangedFields } from '../../../domain/records';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { SessionForm } from '../components/form/SessionForm';
 import { useSessionDayNavigation } from '../hooks/useSessionDayNavigation';
@@ -8,10 +10,12 @@ import { deleteSession, editSession } from '../services/sessionCommands';
 
 /**
  * Takes the params `session`, as it was when tapped, `dayAt` and `isFromToday`. It saves only the
- * fields that differ from `session`, so that a stop by Siri or the watch meanwhile is kept.
+ * fields that the user changed, so that a stop by Siri or the watch meanwhile is kept.
  */
 export function SessionEditSheet({ navigation, route }) {
-  const { session, dayAt, isFromToday } = route.params;
+  const { session: tappedSession, dayAt, isFromToday } = route.params;
+  const currentEndAt = useDatabaseQuery(findSession, tappedSession.id).endAt;
+  const session = { ...tappedSession, endAt: tappedSession.endAt ?? currentEndAt };
   const { t } = useTranslation();
   const { submitCommand, failureMessage } = useFormSubmission();
   const { showDayOfSession } = useSessionDayNavigation();

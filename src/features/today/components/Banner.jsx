@@ -41,7 +41,7 @@ export function Banner({
           {titleIcon}
           <AppText
             weight="semibold"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.title}
           >

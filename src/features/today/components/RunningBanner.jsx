@@ -14,12 +14,13 @@ export function RunningBanner({ session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors, getPriorityColor } = useTheme();
-  const { formatSince } = useDateFormatter();
+  const { formatSince, getRelativeDay } = useDateFormatter();
   const { priority, usedMin, remainingMin } = useSelector(selectPriorityUsages).find(
     (usage) => usage.isRunning,
   );
   const priorityColor = getPriorityColor(priority.colour);
   const since = formatSince(session.startAt);
+  const hasStartedToday = getRelativeDay(session.startAt) === 'today';
 
   return (
     <Banner
@@ -27,7 +28,11 @@ export function RunningBanner({ session }) {
       titleIcon={<ColorDot colour={priority.colour} size={10} />}
       title={priority.name}
       value={<ElapsedTimer startAt={session.startAt} />}
-      caption={t('today.runningCaption', { remaining: formatRemaining(remainingMin), since })}
+      caption={
+        hasStartedToday
+          ? t('today.runningCaption', { remaining: formatRemaining(remainingMin), since })
+          : since
+      }
       ring={
         <StopRing
           color={remainingMin < 0 ? colors.danger : priorityColor}

@@ -14,7 +14,7 @@ const TICK_WIDTH = 64;
 /** The whole day as one strip. It repeats the rows below it, so screen readers skip it. */
 export function DayTimeline({ day, sessions }) {
   const { colors, getPriorityColor } = useTheme();
-  const { formatHour } = useDateFormatter();
+  const { formatHour, formatDayEnd } = useDateFormatter();
   const now = useSelector(selectNow);
   const priorities = useSelector(selectPriorities);
   const getWidth = (durationMs) => `${(100 * durationMs) / (day.endAt - day.startAt)}%`;
@@ -39,7 +39,7 @@ export function DayTimeline({ day, sessions }) {
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={style}
       >
-        {formatHour(at)}
+        {at === day.endAt ? formatDayEnd(at) : formatHour(at)}
       </AppText>
     );
   }

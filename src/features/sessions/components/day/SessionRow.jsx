@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../../../components/AppText';
 import { SPACING } from '../../../../constants/theme';
 import { useTheme } from '../../../../context/ThemeContext';
@@ -29,10 +29,7 @@ export const SessionRow = memo(function SessionRow({
   const { getPriorityColor } = useTheme();
   const { formatRange } = useDateFormatter();
   const { showDeletionToast } = useUndoToast();
-  const priority = useSelector(
-    (state) => selectPriorityById(state, session.priorityId),
-    shallowEqual,
-  );
+  const priority = useSelector((state) => selectPriorityById(state, session.priorityId));
 
   const details = [formatRange(session), session.note].filter(Boolean);
   const marks = [

@@ -17,7 +17,7 @@ export function DateTimeRow({ label, valueAt, hasError, openMode, onOpenModeChan
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatShortDate, formatTime } = useDateFormatter();
-  const rowRef = useRevealedRef(openMode !== null);
+  const rowRef = useRevealedRef(openMode);
 
   function togglePicker(mode) {
     Keyboard.dismiss();
@@ -65,6 +65,8 @@ export function DateTimeRow({ label, valueAt, hasError, openMode, onOpenModeChan
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TARGET_SIZE,
+    minWidth: 70,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 10,
     borderWidth: 1.5,

@@ -82,7 +82,7 @@ export function LongSessionForm({ runningSession }) {
           }
         />
       </TimePanel>
-      <RangeNotices rangeForm={rangeForm} />
+      <RangeNotices rangeForm={rangeForm} isPickerOpen={openMode !== null} />
     </Sheet>
   );
 }

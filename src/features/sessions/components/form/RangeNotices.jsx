@@ -2,6 +2,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Notice } from '../../../../components/Notice';
+import { useRevealedRef } from '../../../../components/sheet/useScrollReveal';
 import { moveEdge } from '../../../../domain/rangeDraft';
 import { findTrimmedEdge } from '../../../../domain/ranges';
 import { useDateFormatter } from '../../../../hooks/useDateFormatter';
@@ -9,12 +10,14 @@ import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import { selectPriorities } from '../../../../store/selectors';
 
 /** The error of `rangeForm` with its one-tap fixes, and the neighbours that saving will shorten. */
-export function RangeNotices({ rangeForm }) {
+export function RangeNotices({ rangeForm, isPickerOpen }) {
   const { range, error, trims, updateDraft, addTrim, removeTrim } = rangeForm;
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
   const priorities = useSelector(selectPriorities);
   const errorMessage = useErrorMessage(error);
+  // Scrolling to the error would move an open picker under the user's finger.
+  const errorRef = useRevealedRef(!isPickerOpen && errorMessage);
 
   function describeEdge(textKey, edge, session) {
     const [[edgeName, edgeAt]] = Object.entries(edge);
@@ -50,6 +53,7 @@ export function RangeNotices({ rangeForm }) {
       ))}
       {error && (
         <Notice
+          ref={errorRef}
           tone="danger"
           message={errorMessage}
           actions={error.code === 'overlap' ? listFixes(error.session) : []}

@@ -13,6 +13,10 @@ import { selectPriorities } from '../../../../store/selectors';
 import { useRangeForm } from '../../hooks/useRangeForm';
 import { TimeField } from './TimeField';
 
+// The heights are fixed, so that an error that appears does not move the time controls.
+const SHEET_HEIGHT = 730;
+const RUNNING_SHEET_HEIGHT = 624;
+
 /** The sheet of Log Session and Session Edit. `onSave` receives the fields and `trimSessionIds`. */
 export function SessionForm({
   title,
@@ -43,6 +47,7 @@ export function SessionForm({
   return (
     <Sheet
       title={title}
+      height={rangeForm.range.endAt === null ? RUNNING_SHEET_HEIGHT : SHEET_HEIGHT}
       hasUnsavedText={note !== initialNote}
       failureMessage={failureMessage}
       footer={

@@ -64,7 +64,7 @@ export function TimeField({ rangeForm }) {
             </AppText>
           </TimeRow>
         </TimePanel>
-        <RangeNotices rangeForm={rangeForm} />
+        <RangeNotices rangeForm={rangeForm} isPickerOpen={openPicker.mode !== null} />
       </Field>
     );
   }
@@ -92,7 +92,7 @@ export function TimeField({ rangeForm }) {
           />
         </TimeRow>
       </TimePanel>
-      <RangeNotices rangeForm={rangeForm} />
+      <RangeNotices rangeForm={rangeForm} isPickerOpen={openPicker.mode !== null} />
       <SegmentedControl
         options={DURATION_PRESETS_MIN.map(createDurationOption)}
         {...durationProps}
