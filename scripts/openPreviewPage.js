@@ -51,10 +51,12 @@ async function openPreviewPage(browser, { url, now = DEFAULT_NOW, ...contextOpti
       await page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 20 });
     },
 
-    async pickRestoreFile(file) {
+    async pickRestoreFile(name, buffer) {
       const fileChooserPromise = page.waitForEvent('filechooser');
       await pressControl('Restore from export');
-      await (await fileChooserPromise).setFiles(file);
+      await (
+        await fileChooserPromise
+      ).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
     },
 
     async downloadExport() {

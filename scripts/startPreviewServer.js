@@ -12,14 +12,20 @@ async function findFreePort() {
 }
 
 /** Starts the server of `npm run dev`, or uses the one at PREVIEW_URL. Resolves to `{ url, stop }`. */
-async function startPreviewServer() {
+async function startPreviewServer({ isProduction = false } = {}) {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop() {} };
 
   const port = await findFreePort();
   const expoArguments = ['start', 'dev', '--web', '--offline', '--port', String(port)];
+  if (isProduction) expoArguments.push('--no-dev');
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: path.join(__dirname, '..'),
-    env: { ...process.env, BROWSER: 'none', CI: 'true', NODE_ENV: 'development' },
+    env: {
+      ...process.env,
+      BROWSER: 'none',
+      CI: 'true',
+      NODE_ENV: isProduction ? 'production' : 'development',
+    },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
 

@@ -29,7 +29,7 @@ export async function createBrowserStorage() {
 
     // Transactions are synchronous, so none is open when this promise callback runs.
     async function saveFile() {
-      if (!hasUnsavedWrites) return;
+      if (!hasUnsavedWrites || condition === 'volatile') return;
       hasUnsavedWrites = false;
       fileBytes = connection.export();
       await cache.put(FILE_URL, new Response(fileBytes));
@@ -62,7 +62,7 @@ export async function createBrowserStorage() {
     },
     deleteFile: () => latestSave.then(() => cache.delete(FILE_URL)),
     waitForSave: () => latestSave,
-    /** `nextCondition` is 'normal', 'full' or 'unreadable'. */
+    /** `nextCondition` is 'normal', 'full', 'unreadable' or 'volatile', which saves nothing. */
     setCondition(nextCondition) {
       condition = nextCondition;
     },

@@ -11,13 +11,15 @@ export function createOffsetClock() {
     timers.delete(timer);
   }
 
+  function fireTimer(timer) {
+    cancelTimer(timer);
+    timer.callback();
+  }
+
   function startTimer(timer) {
     clearTimeout(timer.timeoutId);
     timers.add(timer);
-    timer.timeoutId = setTimeout(() => {
-      timers.delete(timer);
-      timer.callback();
-    }, timer.dueAt - now());
+    timer.timeoutId = setTimeout(fireTimer, timer.dueAt - now(), timer);
   }
 
   return {
@@ -31,7 +33,7 @@ export function createOffsetClock() {
     advance(durationMs) {
       offsetMs += durationMs;
       localStorage.setItem(OFFSET_STORAGE_KEY, offsetMs);
-      timers.forEach(startTimer);
+      timers.forEach((timer) => (timer.dueAt <= now() ? fireTimer(timer) : startTimer(timer)));
     },
     resetOffset: () => localStorage.removeItem(OFFSET_STORAGE_KEY),
   };

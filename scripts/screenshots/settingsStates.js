@@ -5,17 +5,13 @@ const { openMenuItem, pressControl, runInPage, setStorageCondition } = require('
 const openSettings = openMenuItem('Settings');
 const pressExport = pressControl(/^Export database/);
 
-function createPickedFile(name, buffer) {
-  return { name, buffer, mimeType: 'application/octet-stream' };
-}
-
 async function pickExportOnNewPhone(preview) {
   const download = await preview.downloadExport();
-  const file = createPickedFile(download.suggestedFilename(), readFileSync(await download.path()));
+  const buffer = readFileSync(await download.path());
   await preview.page.evaluate(() => globalThis.preview.resetData());
   await preview.page.getByText('Add your first priority').waitFor();
   await openSettings(preview);
-  await preview.pickRestoreFile(file);
+  await preview.pickRestoreFile(download.suggestedFilename(), buffer);
 }
 
 /** Withholds animation frames, which holds a restore in its busy state. */
@@ -64,8 +60,7 @@ const SETTINGS_STATES = {
   'restore-refusal': {
     steps: [
       openSettings,
-      (preview) =>
-        preview.pickRestoreFile(createPickedFile('notes.txt', Buffer.from('Shopping list'))),
+      (preview) => preview.pickRestoreFile('notes.txt', Buffer.from('Shopping list')),
     ],
   },
   'priorities-list': { steps: [openMenuItem('Priorities')] },
