@@ -1,12 +1,11 @@
-import fs from 'node:fs';
 import path from 'node:path';
 import moduleConfig from '../../modules/daywell-native/expo-module.config.json';
 import { readXcodeTargets } from '../support/readXcodeTargets';
 import { runPrebuild } from '../support/runPrebuild';
+import { listSwiftPaths, POD_DIRECTORY, readSource } from './swiftFiles';
 
 // Differs from app.json, to show that the other identifiers derive from it.
 const IOS_CONFIG = { bundleIdentifier: 'com.example.fork', appleTeamId: 'ABCDE12345' };
-const POD_DIRECTORY = 'modules/daywell-native/ios';
 
 let targets;
 let appDelegateSource;
@@ -22,19 +21,6 @@ beforeAll(() => {
   }
   runPrebuild('ios', readOutput, IOS_CONFIG);
 });
-
-function listSwiftPaths(directory) {
-  return fs
-    .readdirSync(directory, { recursive: true })
-    .filter((name) => name.endsWith('.swift'))
-    .map((name) => path.join(directory, name));
-}
-
-/** Returns the concatenated Swift of `filePaths`, without comment lines. */
-function readSource(filePaths) {
-  const source = filePaths.map((filePath) => fs.readFileSync(filePath, 'utf8')).join('\n');
-  return source.replace(/^\s*\/\/.*$/gm, '');
-}
 
 describe.each(['app', 'widget'])('the %s target', (name) => {
   test('is entitled to the app group', () => {
