@@ -36,6 +36,24 @@ export function listSessionsInRange(database, { startAt, endAt }) {
   );
 }
 
+/**
+ * Returns the other live sessions that the overlap rule needs for `session`, however long it is:
+ * the last to start before it and the next two, of which the first can share its `startAt`.
+ */
+export function listAdjacentSessions(database, { id, startAt }) {
+  const others = 'WHERE deleted = 0 AND id <> ?';
+  return [
+    ...querySessions(database, `${others} AND startAt < ? ORDER BY startAt DESC LIMIT 1`, [
+      id,
+      startAt,
+    ]),
+    ...querySessions(database, `${others} AND startAt >= ? ORDER BY startAt LIMIT 2`, [
+      id,
+      startAt,
+    ]),
+  ];
+}
+
 export function listSessionsOfPriority(database, priorityId) {
   return querySessions(database, 'WHERE deleted = 0 AND priorityId = ? ORDER BY startAt', [
     priorityId,

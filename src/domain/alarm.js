@@ -1,5 +1,5 @@
 import { countWholeMinutes, getDayRange, MINUTE_MS } from './time';
-import { filterByPriority, sumUsedMs } from './usage';
+import { sumUsedMsByPriority } from './usage';
 
 /**
  * Returns the instant at which `runningSession` leaves `leadMin` minutes of the budget, counting
@@ -9,7 +9,8 @@ import { filterByPriority, sumUsedMs } from './usage';
 export function getBudgetThresholdAt({ runningSession, priority, sessions, day, leadMin }) {
   const countedFromAt = Math.max(runningSession.startAt, day.startAt);
   const earlierRange = { startAt: day.startAt, endAt: countedFromAt };
-  const earlierMs = sumUsedMs(filterByPriority(sessions, priority.id), earlierRange, countedFromAt);
+  const earlierMs =
+    sumUsedMsByPriority(sessions, earlierRange, countedFromAt).get(priority.id) ?? 0;
   const remainingMin = priority.dailyBudgetMin - countWholeMinutes(earlierMs);
   if (remainingMin <= leadMin) return null;
 

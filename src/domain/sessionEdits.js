@@ -17,7 +17,8 @@ export function applySessionEdit(session, changes, now) {
 /** Returns `{ session, edge }` for each neighbour in `trimSessionIds` that `range` partly overlaps. */
 export function getNeighbourTrims(range, neighbours, trimSessionIds) {
   return neighbours
-    .filter((neighbour) => trimSessionIds.includes(neighbour.id) && hasOverlap(neighbour, range))
+    .filter((neighbour) => neighbour.id !== range.id && trimSessionIds.includes(neighbour.id))
+    .filter((neighbour) => hasOverlap(neighbour, range))
     .map((neighbour) => ({ session: neighbour, edge: findTrimmedEdge(neighbour, range) }))
     .filter((trim) => trim.edge !== null);
 }

@@ -7,8 +7,14 @@ export function sumUsedMs(sessions, range, now) {
   return sessions.reduce((totalMs, session) => totalMs + getOverlapMs(session, range, now), 0);
 }
 
-export function filterByPriority(sessions, priorityId) {
-  return sessions.filter((session) => session.priorityId === priorityId);
+/** Returns a Map from priority id to the milliseconds of its `sessions` inside `range`. */
+export function sumUsedMsByPriority(sessions, range, now) {
+  const usedMsById = new Map();
+  for (const session of sessions) {
+    const earlierMs = usedMsById.get(session.priorityId) ?? 0;
+    usedMsById.set(session.priorityId, earlierMs + getOverlapMs(session, range, now));
+  }
+  return usedMsById;
 }
 
 /**
@@ -16,14 +22,14 @@ export function filterByPriority(sessions, priorityId) {
  * `sessions` must include every live session that overlaps that day.
  */
 export function getPriorityUsages({ priorities, sessions, neglectHour, now }) {
-  const day = getDayRange(now);
+  const usedMsById = sumUsedMsByPriority(sessions, getDayRange(now), now);
+  const runningPriorityId = sessions.find((session) => session.endAt === null)?.priorityId;
   const isPastNeglectHour = now >= getHourStartAt(now, neglectHour);
 
   return priorities.filter(isActivePriority).map((priority) => {
-    const ownSessions = filterByPriority(sessions, priority.id);
-    const usedMs = sumUsedMs(ownSessions, day, now);
+    const usedMs = usedMsById.get(priority.id) ?? 0;
     const usedMin = countWholeMinutes(usedMs);
-    const isRunning = ownSessions.some((session) => session.endAt === null);
+    const isRunning = priority.id === runningPriorityId;
     return {
       priority,
       usedMs,

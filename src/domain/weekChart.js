@@ -1,7 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { hasOverlap } from './ranges';
 import { countWholeMinutes, getDayRange, getDayStartAt } from './time';
-import { filterByPriority, sumUsedMs } from './usage';
+import { sumUsedMsByPriority } from './usage';
 
 const DAY_COUNT = 7;
 
@@ -18,16 +17,17 @@ export function getWeekRange(dayAt, todayStartAt) {
 /** Returns the active priorities, and the archived ones that have time in `weekSessions`. */
 export function listChartablePriorities(priorities, weekSessions) {
   return priorities.filter(
-    (priority) => !priority.archived || filterByPriority(weekSessions, priority.id).length > 0,
+    (priority) =>
+      !priority.archived || weekSessions.some((session) => session.priorityId === priority.id),
   );
 }
 
 function createBar(day, priorities, sessions, now) {
-  const daySessions = sessions.filter((session) => hasOverlap(session, day));
+  const usedMsById = sumUsedMsByPriority(sessions, day, now);
   const segments = priorities
     .map((priority) => ({
       priority,
-      usedMs: sumUsedMs(filterByPriority(daySessions, priority.id), day, now),
+      usedMs: usedMsById.get(priority.id) ?? 0,
     }))
     .filter((segment) => segment.usedMs > 0);
   const usedMs = segments.reduce((totalMs, segment) => totalMs + segment.usedMs, 0);

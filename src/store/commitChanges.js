@@ -4,8 +4,9 @@ import { runTransaction } from '../database/runTransaction';
 import { upsertSession } from '../database/sessionRepository';
 import { writeSetting } from '../database/settingRepository';
 import { isRunningSession } from '../domain/sessionRules';
+import { getDayStartAt } from '../domain/time';
 import { dataLoaded } from './dataSlice';
-import { readTodayData } from './loadData';
+import { mergeWrittenSessions, readTodayData } from './loadData';
 
 /**
  * Runs `writeRows(now)` in a transaction, reloads the store and returns the result of `writeRows`.
@@ -35,12 +36,26 @@ export function enqueueRecords(database, { priorities = [], sessions = [] }, now
   priorities.forEach((priority) => enqueueRecord(database, 'priority', priority, now));
 }
 
-/** Stores `priorities`, `sessions` and `settings`, and queues the records for the watch. */
-export function commitChanges(context, { settings = {}, ...records }) {
-  const { database } = context;
-  commitTransaction(context, (now) => {
-    writeRecords(database, records);
-    enqueueRecords(database, records, now);
-    Object.entries(settings).forEach(([key, value]) => writeSetting(database, key, value));
-  });
+function writeChanges(database, { settings = {}, ...records }, now) {
+  writeRecords(database, records);
+  enqueueRecords(database, records, now);
+  Object.entries(settings).forEach(([key, value]) => writeSetting(database, key, value));
+}
+
+/**
+ * Stores `changes`, `{ priorities, sessions, settings }`, and queues the records for the watch.
+ * Sessions alone are merged into the store, because a reload costs more than their write.
+ */
+export function commitChanges(context, changes) {
+  const { database, clock, dispatch, getState } = context;
+  const now = clock.now();
+  const { data } = getState();
+  const writeRows = () => writeChanges(database, changes, now);
+
+  if (changes.priorities || changes.settings || getDayStartAt(now) !== data.dayStartAt) {
+    commitTransaction(context, writeRows);
+    return;
+  }
+  runTransaction(database, writeRows);
+  dispatch(dataLoaded(mergeWrittenSessions(data, changes.sessions, now)));
 }

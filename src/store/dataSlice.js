@@ -14,8 +14,8 @@ export const dataSlice = createSlice({
     dayStartAt: 0,
     priorities: [],
     settings: DEFAULT_SETTINGS,
-    /** The live sessions that overlap today, and the running session in any case; oldest first. */
-    todaySessions: [],
+    /** The live sessions from yesterday to tomorrow, and the running one in any case; oldest first. */
+    recentSessions: [],
   },
   reducers: {
     dataLoaded: (state, { payload }) => ({

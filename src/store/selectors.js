@@ -12,7 +12,7 @@ export const selectTodayStartAt = (state) => state.data.dayStartAt;
 export const selectSettings = (state) => state.data.settings;
 export const selectAppearance = (state) => state.data.settings.appearance;
 export const selectNeglectHour = (state) => state.data.settings.neglectHour;
-export const selectTodaySessions = (state) => state.data.todaySessions;
+export const selectRecentSessions = (state) => state.data.recentSessions;
 export const selectLocale = (state) => state.device.locale;
 export const selectForegroundCount = (state) => state.device.foregroundCount;
 export const selectNotificationPermission = (state) => state.device.notificationPermission;
@@ -28,10 +28,10 @@ export const selectActivePriorities = createSelector([selectPriorities], (priori
 );
 
 export const selectRunningSession = (state) =>
-  selectTodaySessions(state).find(isRunningSession) ?? null;
+  selectRecentSessions(state).find(isRunningSession) ?? null;
 
 export const selectPriorityUsages = createSelector(
-  [selectPriorities, selectTodaySessions, selectNeglectHour, selectNow],
+  [selectPriorities, selectRecentSessions, selectNeglectHour, selectNow],
   (priorities, sessions, neglectHour, now) =>
     getPriorityUsages({ priorities, sessions, neglectHour, now }),
 );

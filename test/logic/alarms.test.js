@@ -1,4 +1,3 @@
-import { findScheduledAlarm } from '../../src/database/alarmRepository';
 import { editPriority } from '../../src/features/priorities/services/priorityCommands';
 import { deleteSession, editSession } from '../../src/features/sessions/services/sessionCommands';
 import { createTestApp } from '../support/createTestApp';
@@ -8,6 +7,10 @@ function createAppWithReading(options) {
   const app = createTestApp({ now: '12:00', ...options });
   const reading = app.createPriority({ name: 'Reading', dailyBudgetMin: 30, alarmLeadMin: 5 });
   return { app, reading };
+}
+
+function findScheduledAlarm(database) {
+  return database.getFirstSync('SELECT * FROM ScheduledAlarm');
 }
 
 async function listFireTimes(app) {
@@ -46,6 +49,16 @@ describe('scheduling', () => {
       notificationId: 'budget-alarm',
       fireAt: parseLocalTime('12:25'),
     });
+  });
+
+  test('leaves later writes durable', async () => {
+    const { app, reading } = createAppWithReading();
+
+    app.startSession(reading);
+    await app.waitForSubscribers();
+
+    // 2 is FULL.
+    expect(app.getDatabase().getFirstSync('PRAGMA synchronous')).toEqual({ synchronous: 2 });
   });
 
   test('schedules nothing when the remaining time equals the lead', async () => {

@@ -1,4 +1,4 @@
-const STATEMENT_METHODS = ['execSync', 'runSync', 'getAllSync', 'getFirstSync'];
+export const STATEMENT_METHODS = ['execSync', 'runSync', 'getAllSync', 'getFirstSync'];
 
 /**
  * Runs the synchronous `execute`, during which the statement of `database` at `failingIndex` throws

@@ -9,6 +9,7 @@ import {
 } from '../../../src/features/sessions/services/sessionCommands';
 import { startSession, stopSession } from '../../../src/features/sessions/services/timerCommands';
 import { undoSessionWrite } from '../../../src/features/sessions/services/undoSessionWrite';
+import { readTodayData } from '../../../src/store/loadData';
 import { createSessionsTestApp } from '../../support/createSessionsTestApp';
 import { parseLocalTime } from '../../support/parseLocalTime';
 
@@ -93,6 +94,13 @@ test('the scenarios include both daylight-saving days of the time zone', () => {
 
 test('no command violates a database constraint', () => {
   checkInvariant((app) => expect(app.reportedErrors).toEqual([]));
+});
+
+test('the store holds the same sessions as the database', () => {
+  checkInvariant((app) => {
+    const { recentSessions, dayStartAt } = app.getState().data;
+    expect(recentSessions).toEqual(readTodayData(app.getDatabase(), dayStartAt).recentSessions);
+  });
 });
 
 test('at most one session runs', () => {

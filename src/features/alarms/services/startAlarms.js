@@ -1,8 +1,4 @@
-import {
-  deleteScheduledAlarm,
-  findScheduledAlarm,
-  replaceScheduledAlarm,
-} from '../../../database/alarmRepository';
+import { deleteScheduledAlarm, replaceScheduledAlarm } from '../../../database/alarmRepository';
 import { getAlarmFireAt } from '../../../domain/alarm';
 import { translate } from '../../../i18n/translate';
 import { notificationPermissionLoaded } from '../../../store/deviceSlice';
@@ -10,7 +6,7 @@ import {
   selectNotificationPermission,
   selectPriorityById,
   selectRunningSession,
-  selectTodaySessions,
+  selectRecentSessions,
 } from '../../../store/selectors';
 
 // Scheduling under one fixed id replaces the previous alarm, so a crash can never orphan one.
@@ -22,7 +18,7 @@ function selectExpectedAlarm(state, now) {
   if (!runningSession || selectNotificationPermission(state) !== 'granted') return null;
 
   const priority = selectPriorityById(state, runningSession.priorityId);
-  const sessions = selectTodaySessions(state);
+  const sessions = selectRecentSessions(state);
   const fireAt = getAlarmFireAt({ runningSession, priority, sessions, now });
   if (fireAt === null) return null;
 
@@ -36,7 +32,7 @@ async function applyAlarm({ database, notifier }, alarm) {
     return;
   }
   await notifier.cancel(NOTIFICATION_ID);
-  if (findScheduledAlarm(database)) deleteScheduledAlarm(database);
+  deleteScheduledAlarm(database);
 }
 
 /** Keeps the scheduled notification and the ScheduledAlarm table equal to the expected alarm. */

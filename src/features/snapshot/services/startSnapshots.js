@@ -1,17 +1,19 @@
-import { listSessionsInRange } from '../../../database/sessionRepository';
 import { createSnapshot } from '../../../domain/snapshot';
-import { getDayStartAt } from '../../../domain/time';
-import { selectNeglectHour, selectPriorities } from '../../../store/selectors';
+import {
+  selectNeglectHour,
+  selectPriorities,
+  selectRecentSessions,
+} from '../../../store/selectors';
 
 /** Rewrites the snapshot at launch, after every change and on each return to the foreground. */
 export function startSnapshots({ store, services, addSubscriber }) {
   addSubscriber(async function publishSnapshot() {
-    const { clock, database, snapshotWriter } = services;
+    const { clock, snapshotWriter } = services;
     const state = store.getState();
     const now = clock.now();
     const snapshot = createSnapshot({
       priorities: selectPriorities(state),
-      sessions: listSessionsInRange(database, { startAt: getDayStartAt(now, -1), endAt: null }),
+      sessions: selectRecentSessions(state),
       neglectHour: selectNeglectHour(state),
       now,
     });

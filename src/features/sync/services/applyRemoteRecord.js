@@ -1,9 +1,9 @@
-import { listAdjacentSessions } from '../../../database/listAdjacentSessions';
 import { dequeueRecord } from '../../../database/outboxRepository';
 import { findPriority, listPriorities } from '../../../database/priorityRepository';
 import {
   findRunningSession,
   findSession,
+  listAdjacentSessions,
   listSessionsOfPriority,
 } from '../../../database/sessionRepository';
 import { writeSetting } from '../../../database/settingRepository';
