@@ -3,12 +3,12 @@ import { AlarmNotice } from './AlarmNotice';
 import { DeviceControls } from './DeviceControls';
 import { VoiceControls } from './VoiceControls';
 import { WatchControls } from './WatchControls';
-import './preview.css';
 
 /** The app at phone size. In a wide window, the controls for its fakes stand beside it. */
 export function PreviewPage({ preview }) {
   return (
     <div className="page">
+      <link rel="stylesheet" href="/preview.css" precedence="default" />
       <main className="phone">
         <App runtime={preview.runtime} />
         <AlarmNotice notifier={preview.notifier} />
