@@ -50,6 +50,18 @@ test.each(['12:00:01', '12:01:00'])('the tick at %s runs no query', async (time)
   expect(statements).toEqual([]);
 });
 
+test('a write leaves the unchanged rows of Sessions unrendered', async () => {
+  const { app, reading } = createSessionsTestApp();
+  app.logSession(reading, { startAt: '08:00', endAt: '09:00' });
+  await renderApp(app);
+  await pressButton('Sessions');
+
+  const renderedTexts = await listRenderedTexts(() => app.startSession(reading));
+
+  expect(renderedTexts).toContain('15:12 – now');
+  expect(renderedTexts).not.toContain('08:00 – 09:00');
+});
+
 test('a day with 200 sessions mounts only its first rows', async () => {
   const { app, reading } = createSessionsTestApp();
   for (let index = 0; index < 200; index += 1) {

@@ -11,10 +11,9 @@ import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
 import { selectNow, selectTodayStartAt } from '../../../../store/selectors';
 import { WeekChartCard } from '../chart/WeekChartCard';
 import { DayHeading } from './DayHeading';
+import { DayLogRow } from './DayLogRow';
 import { DayTimeline } from './DayTimeline';
 import { EmptyDay } from './EmptyDay';
-import { GapRow } from './GapRow';
-import { SessionRow } from './SessionRow';
 
 /** The chart, the timeline and the rows of `day`, all from one query for its week. */
 export function DayLogList({ day, onSelectDay }) {
@@ -25,21 +24,15 @@ export function DayLogList({ day, onSelectDay }) {
   const daySessions = weekSessions.filter((session) => hasOverlap(session, day));
   const entries = createDayLog(daySessions, day, now);
 
-  function renderEntry({ item: { type, key, ...rowProps }, index }) {
-    const Row = type === 'gap' ? GapRow : SessionRow;
-    const isLast = index === entries.length - 1;
-    return (
-      <CardSegment isLast={isLast} style={isLast && styles.lastRow}>
-        <Row dayAt={day.startAt} {...rowProps} />
-      </CardSegment>
-    );
+  function renderEntry({ item, index }) {
+    return <DayLogRow entry={item} dayAt={day.startAt} isLast={index === entries.length - 1} />;
   }
 
   return (
     <FlatList
       data={entries}
       renderItem={renderEntry}
-      windowSize={5}
+      windowSize={3}
       ListHeaderComponent={
         <>
           <WeekChartCard
@@ -55,7 +48,7 @@ export function DayLogList({ day, onSelectDay }) {
         </>
       }
       ListEmptyComponent={
-        <CardSegment isLast style={styles.lastRow}>
+        <CardSegment isLast>
           <EmptyDay dayAt={day.startAt} />
         </CardSegment>
       }
@@ -66,5 +59,4 @@ export function DayLogList({ day, onSelectDay }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg },
-  lastRow: { paddingBottom: 6, overflow: 'hidden' },
 });

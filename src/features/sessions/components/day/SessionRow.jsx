@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -16,13 +15,7 @@ import { deleteSession } from '../../services/sessionCommands';
 import { SwipeToDelete } from './SwipeToDelete';
 
 /** `shareMs` is the part of `session` that lies in the day of `dayAt`. */
-export const SessionRow = memo(function SessionRow({
-  session,
-  dayAt,
-  shareMs,
-  startsBeforeDay,
-  endsAfterDay,
-}) {
+export function SessionRow({ session, dayAt, shareMs, startsBeforeDay, endsAfterDay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runCommand = useCommandRunner();
@@ -68,7 +61,7 @@ export const SessionRow = memo(function SessionRow({
       </View>
     </SwipeToDelete>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,0 +1,3 @@
+export function haveEqualJson(first, second) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
