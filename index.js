@@ -18,6 +18,7 @@ import { haptics } from './src/platform/haptics';
 import { createIntentInbox } from './src/platform/intentInbox';
 import { createNotifier } from './src/platform/notifier';
 import { openDatabase } from './src/platform/openDatabase';
+import { reloadOnTimeZoneChange } from './src/platform/reloadOnTimeZoneChange';
 import { setColorScheme } from './src/platform/setColorScheme';
 import { createSnapshotWriter } from './src/platform/snapshotWriter';
 import { unsupportedDeviceLink } from './src/platform/unsupportedDeviceLink';
@@ -25,6 +26,7 @@ import { unsupportedIntentInbox } from './src/platform/unsupportedIntentInbox';
 import { unsupportedSnapshotWriter } from './src/platform/unsupportedSnapshotWriter';
 
 preventAutoHideAsync();
+reloadOnTimeZoneChange(appState);
 
 const isIos = Platform.OS === 'ios';
 

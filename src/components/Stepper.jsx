@@ -51,9 +51,8 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  panel: { padding: 10, borderRadius: RADIUS.control },
+  panel: { justifyContent: 'space-between', padding: 10, borderRadius: RADIUS.control },
   value: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: 76,
     paddingHorizontal: SPACING.xs,

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
@@ -17,6 +18,7 @@ export function ThemeProvider({ children }) {
   const appearance = useSelector(selectAppearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[appearance === 'system' ? systemScheme : appearance];
+  const systemIconStyle = theme.scheme === 'dark' ? 'light' : 'dark';
 
   // The native scheme styles what React does not draw: pickers, the keyboard and the share sheet.
   useLayoutEffect(() => {
@@ -29,7 +31,8 @@ export function ThemeProvider({ children }) {
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={systemIconStyle} />
+      <NavigationBar style={systemIconStyle} />
       {children}
     </ThemeContext>
   );

@@ -13,6 +13,9 @@ import { createAccessibilityActionProps } from '../../../utils/createAccessibili
 import { archivePriority } from '../services/priorityCommands';
 import { PriorityListRow } from './PriorityListRow';
 
+// A drag that began on touch-down could outlive a quick tap and leave the row lifted.
+const HANDLE_DRAG_DELAY_MS = 100;
+
 export function ActivePriorityRow({ priority, index, rowCount, onMove }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
@@ -77,7 +80,8 @@ export function ActivePriorityRow({ priority, index, rowCount, onMove }) {
         isPlain
         icon={GripVertical}
         label={t('priorities.reorderLabel', { name })}
-        onPressIn={startDrag}
+        delayLongPress={HANDLE_DRAG_DELAY_MS}
+        onLongPress={startDrag}
         {...moveActionProps}
       />
     </PriorityListRow>

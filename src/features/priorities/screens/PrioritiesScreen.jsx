@@ -28,8 +28,8 @@ export function PrioritiesScreen({ navigation }) {
   const runCommand = useCommandRunner();
   const { homeBarInset } = useBottomInsets();
   const priorities = useSelector(selectActivePriorities);
-  // Only vertical movement activates the list's gesture, which leaves the back swipe to the stack.
-  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([0, 0]));
+  // Only a clear vertical move activates the list's gesture, which leaves taps and the back swipe.
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-10, 10]));
 
   function movePriority({ from, to }) {
     const orderedIds = reorderItems(priorities, from, to).map((priority) => priority.id);

@@ -8,6 +8,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { SPACING } from '../../../../constants/theme';
 import { countWholeMinutes, getDayStartAt } from '../../../../domain/time';
 import { sumUsedMs } from '../../../../domain/usage';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useDateFormatter } from '../../../../hooks/useDateFormatter';
 import { formatDuration, formatSpokenDuration } from '../../../../i18n/formatDuration';
 import { selectNow } from '../../../../store/selectors';
@@ -23,11 +24,12 @@ export function DayHeading({ day, sessions, onSelectDay }) {
   });
   const formatSummary = (formatMinutes) =>
     t('sessions.daySummary', { count: sessions.length, duration: formatMinutes(totalMin) });
+  useAnnouncement(title);
 
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText role="heading" aria-live="polite" variant="cardHeading">
+        <AppText role="heading" variant="cardHeading">
           {title}
         </AppText>
         <AppText
