@@ -5,6 +5,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 
 const ScalingPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_TIMING = { duration: 110 };
@@ -12,7 +13,8 @@ const PRESSED_OPACITY_LOSS = 0.2;
 const DISABLED_OPACITY = 0.4;
 
 /** The base of every control: a button that shrinks and dims slightly while pressed. */
-export function Touchable({ style, disabled, onPressIn, onPressOut, ...pressableProps }) {
+export function Touchable({ style, disabled, onPress, onPressIn, onPressOut, ...pressableProps }) {
+  const handlePress = useDoubleTapGuard(onPress);
   const pressProgress = useSharedValue(0);
   const pressedScaleLoss = useReducedMotion() ? 0 : 0.025;
   const pressStyle = useAnimatedStyle(() => ({
@@ -34,6 +36,7 @@ export function Touchable({ style, disabled, onPressIn, onPressOut, ...pressable
     <ScalingPressable
       role="button"
       disabled={disabled}
+      onPress={handlePress}
       onPressIn={handlePressIn}
       onPressOut={handlePressOut}
       style={[style, pressStyle]}

@@ -10,8 +10,8 @@ export function showToast(cardProps) {
   toast.custom(<ToastCard {...cardProps} />, { id: TOAST_ID });
 }
 
-export function showErrorToast(message) {
-  showToast({ icon: CircleAlert, iconColor: 'danger', message });
+export function showErrorToast(message, action) {
+  showToast({ icon: CircleAlert, iconColor: 'danger', message, action });
 }
 
 export function dismissToast() {

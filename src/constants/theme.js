@@ -1,6 +1,6 @@
 import { findSwatchName } from '../domain/swatches';
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { inset: 12, control: 16, card: 24, sheet: 32, pill: 999 };
 export const MIN_TARGET_SIZE = 44;
 export const TAB_BAR_HEIGHT = 64;

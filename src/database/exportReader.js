@@ -63,3 +63,15 @@ export function readRunningSessions(source) {
     order: 'startAt DESC, id',
   });
 }
+
+/** Returns when the file was exported with a session running, or null if it does not say. */
+export function readExportTime(source) {
+  const { columnCount } = source.getFirstSync(
+    "SELECT COUNT(*) AS columnCount FROM pragma_table_info('Setting') WHERE name IN ('key', 'value')",
+  );
+  if (columnCount < 2) return null;
+  const row = source.getFirstSync(
+    "SELECT CAST(value AS INTEGER) AS exportedAt FROM Setting WHERE key = 'exportedAt'",
+  );
+  return row?.exportedAt ?? null;
+}

@@ -75,6 +75,10 @@ function isNewerSession(session, issuedAt) {
   return session.source !== 'intent' && session.createdAt > issuedAt;
 }
 
+function createNewerSessionError(session, now) {
+  return session.startAt > now ? { code: 'clockBehind', session } : { code: 'sessionNewer' };
+}
+
 /**
  * Decides how a start on `priorityId` applies. `sessions` are the live sessions that run or end
  * after `issuedAt`, oldest first. Returns `{ error }` or one of these actions:
@@ -99,7 +103,9 @@ export function planIntentStart({ priorityId, issuedAt, sessions, now }) {
 
   const runningSession = sessions.find(isRunningSession);
   const isSuperseded = runningSession && isNewerSession(runningSession, issuedAt);
-  return isSuperseded ? { error: { code: 'sessionNewer' } } : { action: 'start' };
+  return isSuperseded
+    ? { error: createNewerSessionError(runningSession, now) }
+    : { action: 'start' };
 }
 
 /**
@@ -111,6 +117,6 @@ export function findSessionToStop({ sessionId, issuedAt, sessions, now }) {
   // A session that ends after `now` means that the clock moved back, not that the command is late.
   if (!session || (session.endAt ?? now) > now) return { error: { code: 'nothingRunning' } };
   if (sessionId && sessionId !== session.id) return { error: { code: 'sessionEnded' } };
-  if (isNewerSession(session, issuedAt)) return { error: { code: 'sessionNewer' } };
+  if (isNewerSession(session, issuedAt)) return { error: createNewerSessionError(session, now) };
   return { session };
 }

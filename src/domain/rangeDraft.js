@@ -1,12 +1,14 @@
 // The times in a session form, and how each pick changes them. A draft is `{ startAt, endAt }` plus:
-//   isStartFixed     false while the range still follows the latest free gap
-//   isEndFixed       false while the end still follows the start by `durationMs`
-//   isEndDateFixed   false while the end is the first occurrence of its time after the start
+//   startDayAt          an instant in the day on which a picked start time falls
+//   isStartPicked       false while the range follows the latest free gap
+//   isStartDatePicked   false while a start time that is yet to come means the day before
+//   isEndPicked         false while the end follows the start by `durationMs`
+//   isEndDatePicked     false while the end is the first occurrence of its time after the start
 //
 // `context` is `{ now, dayAt, listNeighbours }`. `dayAt` lies in the day being viewed, and
 // `listNeighbours(range)` returns the other live sessions that overlap `range`, oldest first.
 import { hasOverlap } from './ranges';
-import { floorToMinute, getDayRange, MINUTE_MS } from './time';
+import { floorToMinute, getDayRange, getDayStartAt, MINUTE_MS } from './time';
 import {
   findNearestOccurrence,
   findNextOccurrence,
@@ -48,8 +50,8 @@ function snapEnd(endAt, context) {
 }
 
 function getEndForNewStart(draft, startAt, context) {
-  if (draft.endAt === null || draft.isEndDateFixed) return draft.endAt;
-  if (!draft.isEndFixed) {
+  if (draft.endAt === null || draft.isEndDatePicked) return draft.endAt;
+  if (!draft.isEndPicked) {
     const currentMinuteAt = floorToMinute(context.now);
     const latestEndAt = startAt < currentMinuteAt ? currentMinuteAt : Infinity;
     return snapEnd(Math.min(startAt + draft.durationMs, latestEndAt), context);
@@ -62,53 +64,70 @@ function getEndForNewStart(draft, startAt, context) {
 function moveStart(draft, pickedAt, context) {
   const startAt = snapStart(pickedAt, context);
   const endAt = getEndForNewStart(draft, startAt, context);
-  return { ...draft, startAt, endAt, isStartFixed: true };
+  return { ...draft, startAt, endAt, isStartPicked: true };
 }
 
 /** Returns the draft for a stored session or a gap. */
-export function createFixedDraft({ startAt, endAt }) {
-  return { startAt, endAt, isStartFixed: true, isEndFixed: true, isEndDateFixed: false };
+export function createRangeDraft({ startAt, endAt }) {
+  return {
+    startAt,
+    endAt,
+    startDayAt: startAt,
+    isStartPicked: true,
+    isEndPicked: true,
+    isEndDatePicked: false,
+  };
 }
 
 /** Returns the draft that Log Session opens on. */
 export function createSuggestedDraft(context) {
-  return pickDuration({ isStartFixed: false }, DEFAULT_DURATION_MS, context);
+  return pickDuration(
+    { startDayAt: context.dayAt, isStartPicked: false },
+    DEFAULT_DURATION_MS,
+    context,
+  );
 }
 
 export function pickDuration(draft, durationMs, context) {
-  const range = draft.isStartFixed
+  const range = draft.isStartPicked
     ? { endAt: snapEnd(draft.startAt + durationMs, context) }
     : findLatestFreeRange(durationMs, context);
-  return { ...draft, ...range, durationMs, isEndFixed: false, isEndDateFixed: false };
+  return { ...draft, ...range, durationMs, isEndPicked: false, isEndDatePicked: false };
 }
 
 export function pickStartTime(draft, pickedAt, context) {
-  if (hasSameTimeOfDay(pickedAt, draft.startAt)) return { ...draft, isStartFixed: true };
-  return moveStart(draft, findNearestOccurrence(draft.startAt, floorToMinute(pickedAt)), context);
+  if (hasSameTimeOfDay(pickedAt, draft.startAt)) return { ...draft, isStartPicked: true };
+
+  const timeAt = floorToMinute(pickedAt);
+  const sameDayAt = findNearestOccurrence(draft.startDayAt, timeAt);
+  if (sameDayAt <= context.now || draft.isStartDatePicked)
+    return moveStart(draft, sameDayAt, context);
+  return moveStart(draft, findNearestOccurrence(getDayStartAt(sameDayAt, -1), timeAt), context);
 }
 
 export function pickStartDate(draft, pickedAt, context) {
-  if (isSameDay(pickedAt, draft.startAt)) return draft;
-  return moveStart(draft, listOccurrences(pickedAt, draft.startAt)[0], context);
+  const pickedDraft = { ...draft, startDayAt: pickedAt, isStartDatePicked: true };
+  if (isSameDay(pickedAt, draft.startAt)) return pickedDraft;
+  return moveStart(pickedDraft, listOccurrences(pickedAt, draft.startAt)[0], context);
 }
 
 export function pickEndTime(draft, pickedAt, context) {
-  const fixedDraft = { ...draft, isStartFixed: true, isEndFixed: true };
-  if (hasSameTimeOfDay(pickedAt, draft.endAt)) return fixedDraft;
+  const pickedDraft = { ...draft, isStartPicked: true, isEndPicked: true };
+  if (hasSameTimeOfDay(pickedAt, draft.endAt)) return pickedDraft;
 
-  const endAt = draft.isEndDateFixed
+  const endAt = draft.isEndDatePicked
     ? findNearestOccurrence(draft.endAt, floorToMinute(pickedAt))
     : findNextOccurrence(draft.startAt, floorToMinute(pickedAt));
-  return { ...fixedDraft, endAt: snapEnd(endAt, context) };
+  return { ...pickedDraft, endAt: snapEnd(endAt, context) };
 }
 
 export function pickEndDate(draft, pickedAt, context) {
-  const fixedDraft = { ...draft, isStartFixed: true, isEndFixed: true, isEndDateFixed: true };
-  if (isSameDay(pickedAt, draft.endAt)) return fixedDraft;
-  return { ...fixedDraft, endAt: snapEnd(listOccurrences(pickedAt, draft.endAt)[0], context) };
+  const pickedDraft = { ...draft, isStartPicked: true, isEndPicked: true, isEndDatePicked: true };
+  if (isSameDay(pickedAt, draft.endAt)) return pickedDraft;
+  return { ...pickedDraft, endAt: snapEnd(listOccurrences(pickedAt, draft.endAt)[0], context) };
 }
 
 /** Sets `edge`, `{ startAt }` or `{ endAt }`, to an exact instant and leaves the other edge alone. */
 export function moveEdge(draft, edge) {
-  return { ...draft, ...edge, isStartFixed: true, isEndFixed: true };
+  return { ...draft, ...edge, isStartPicked: true, isEndPicked: true };
 }

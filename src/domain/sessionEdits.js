@@ -7,6 +7,7 @@ import {
   validateNote,
   validateSessionPriority,
 } from './sessionRules';
+import { MINUTE_MS } from './time';
 
 /** An edit that leaves the session running is an amendment, so that a stop in transit still wins. */
 export function applySessionEdit(session, changes, now) {
@@ -14,13 +15,25 @@ export function applySessionEdit(session, changes, now) {
   return remainsRunning ? amendRecord(session, changes) : updateRecord(session, changes, now);
 }
 
-/** Returns `{ session, edge }` for each neighbour in `trimSessionIds` that `range` partly overlaps. */
+/**
+ * Returns the one change with which the overlapping `neighbour` clears `range`, or null: a moved
+ * edge, or `{ deleted }` for a covered session under a minute long, which a mistaken tap leaves.
+ */
+export function findNeighbourChanges(neighbour, range) {
+  const isMistakenTap =
+    !isRunningSession(neighbour) &&
+    neighbour.endAt - neighbour.startAt < MINUTE_MS &&
+    neighbour.note === null;
+  return findTrimmedEdge(neighbour, range) ?? (isMistakenTap ? { deleted: true } : null);
+}
+
+/** Returns `{ session, changes }` for each neighbour in `trimSessionIds` that can clear `range`. */
 export function getNeighbourTrims(range, neighbours, trimSessionIds) {
   return neighbours
     .filter((neighbour) => neighbour.id !== range.id && trimSessionIds.includes(neighbour.id))
     .filter((neighbour) => hasOverlap(neighbour, range))
-    .map((neighbour) => ({ session: neighbour, edge: findTrimmedEdge(neighbour, range) }))
-    .filter((trim) => trim.edge !== null);
+    .map((neighbour) => ({ session: neighbour, changes: findNeighbourChanges(neighbour, range) }))
+    .filter((trim) => trim.changes !== null);
 }
 
 /**
@@ -50,7 +63,7 @@ export function planSessionSave({ priority, ...edit }) {
   if (error) return { error };
 
   const trimmedSessions = getNeighbourTrims(session, neighbours, trimSessionIds).map((trim) =>
-    applySessionEdit(trim.session, trim.edge, now),
+    applySessionEdit(trim.session, trim.changes, now),
   );
   return { sessions: [...trimmedSessions, session] };
 }

@@ -6,7 +6,7 @@ import { validateEnteredRange, validateSessionPriority } from './sessionRules';
 import { normalizeNote } from './text';
 import { MINUTE_MS } from './time';
 
-/** An export does not record when its running session was stopped. */
+/** For a running session in a file that does not say when it was exported. */
 const ASSUMED_DURATION_MS = MINUTE_MS;
 
 /** A session in the future is invalid: no timer could start until it had passed. */
@@ -33,9 +33,16 @@ export function listRestorableSessions(exportedSessions, targetById, now) {
 /**
  * Returns an export's running `session` as it is restored. It takes the end of `storedSession`, its
  * version on this device, if that has one. Otherwise it keeps running if the user could enter it
- * as a running session now, after `latestSession`, and else ends after ASSUMED_DURATION_MS.
+ * as a running session now, after `latestSession`, and else ends at `knownRunningUntilAt`.
  */
-export function resolveRunningSession({ session, storedSession, priority, latestSession, now }) {
+export function resolveRunningSession({
+  session,
+  storedSession,
+  priority,
+  latestSession,
+  knownRunningUntilAt,
+  now,
+}) {
   if (storedSession?.endAt > session.startAt) {
     return amendRecord(session, { endAt: storedSession.endAt });
   }
@@ -43,6 +50,8 @@ export function resolveRunningSession({ session, storedSession, priority, latest
   const isOverlapping = latestSession !== null && hasOverlap(session, latestSession);
   if (!error && !isOverlapping) return session;
 
+  if (knownRunningUntilAt > session.startAt)
+    return amendRecord(session, { endAt: knownRunningUntilAt });
   const elapsedMs = Math.max(1, now - session.startAt);
   return amendRecord(session, {
     endAt: session.startAt + Math.min(elapsedMs, ASSUMED_DURATION_MS),

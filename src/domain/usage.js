@@ -1,5 +1,6 @@
 import { isActivePriority } from './priorityRules';
 import { getOverlapMs } from './ranges';
+import { isRunningSession } from './sessionRules';
 import { countWholeMinutes, getDayRange, getHourStartAt } from './time';
 
 /** Returns the total milliseconds of `sessions` inside `range`. */
@@ -23,7 +24,7 @@ export function sumUsedMsByPriority(sessions, range, now) {
  */
 export function getPriorityUsages({ priorities, sessions, neglectHour, now }) {
   const usedMsById = sumUsedMsByPriority(sessions, getDayRange(now), now);
-  const runningPriorityId = sessions.find((session) => session.endAt === null)?.priorityId;
+  const runningPriorityId = sessions.find(isRunningSession)?.priorityId;
   const isPastNeglectHour = now >= getHourStartAt(now, neglectHour);
 
   return priorities.filter(isActivePriority).map((priority) => {
@@ -41,12 +42,16 @@ export function getPriorityUsages({ priorities, sessions, neglectHour, now }) {
   });
 }
 
+export function sumBudgetMin(priorities) {
+  return priorities.reduce((totalMin, priority) => totalMin + priority.dailyBudgetMin, 0);
+}
+
 /** Totals the usages of one day. One priority's overrun does not reduce another's time left. */
 export function getDayTotals(usages) {
   const sumBy = (getValue) => usages.reduce((total, usage) => total + getValue(usage), 0);
   return {
     usedMin: countWholeMinutes(sumBy((usage) => usage.usedMs)),
-    budgetMin: sumBy((usage) => usage.priority.dailyBudgetMin),
+    budgetMin: sumBudgetMin(usages.map((usage) => usage.priority)),
     remainingMin: sumBy((usage) => Math.max(0, usage.remainingMin)),
   };
 }

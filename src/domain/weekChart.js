@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isActivePriority } from './priorityRules';
 import { countWholeMinutes, getDayRange, getDayStartAt } from './time';
-import { sumUsedMsByPriority } from './usage';
+import { sumBudgetMin, sumUsedMsByPriority } from './usage';
 
 const DAY_COUNT = 7;
 
@@ -44,9 +45,9 @@ export function createWeekChart({ week, priorities, selectedPriority, sessions, 
     const day = getDayRange(getDayStartAt(week.startAt, index));
     return createBar(day, chartedPriorities, sessions, now);
   });
-  const budgetMin = chartedPriorities
-    .filter((priority) => priority === selectedPriority || !priority.archived)
-    .reduce((totalMin, priority) => totalMin + priority.dailyBudgetMin, 0);
+  const budgetMin = sumBudgetMin(
+    selectedPriority ? [selectedPriority] : priorities.filter(isActivePriority),
+  );
   const totalMs = bars.reduce((sumMs, bar) => sumMs + bar.usedMs, 0);
   return { bars, budgetMin, averageMin: countWholeMinutes(totalMs / DAY_COUNT) };
 }

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectErrorMessage } from '../store/selectors';
+import { selectErrorMessage } from '../store/selectErrorMessage';
 
 /** Returns the user's sentence for a validation `error`, or null when there is none. */
 export function useErrorMessage(error) {

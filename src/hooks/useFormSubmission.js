@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
-import { selectErrorMessage } from '../store/selectors';
+import { selectErrorMessage } from '../store/selectErrorMessage';
 
 /** Runs a sheet's commands and holds the message of the last failure, for display inline. */
 export function useFormSubmission() {

@@ -1,4 +1,4 @@
-import { getDayStartAt } from '../domain/time';
+import { DAY_MS, getDayStartAt } from '../domain/time';
 import { translate } from './translate';
 
 /**
@@ -39,6 +39,17 @@ export function createDateFormatter({ languageTag, uses24HourClock }, todayStart
     return dayStartAt === getDayStartAt(todayStartAt, -1) ? 'yesterday' : 'other';
   }
 
+  /** Returns "09:00 – 11:05", or "15:00 – now". A range of a day or more has both its dates. */
+  function formatRange({ startAt, endAt }, hasStartDate = false) {
+    const isMultiDay = endAt !== null && endAt - startAt >= DAY_MS;
+    const formatEdge = (at, hasDate) =>
+      hasDate ? `${formatShortDate(at)} ${formatTime(at)}` : formatTime(at);
+    return translate('time.range', {
+      start: formatEdge(startAt, hasStartDate || isMultiDay),
+      end: endAt === null ? translate('time.now') : formatEdge(endAt, isMultiDay),
+    });
+  }
+
   function createRelativeFormat(key) {
     return (at) =>
       translate(`${key}.${getRelativeDay(at)}`, {
@@ -64,11 +75,8 @@ export function createDateFormatter({ languageTag, uses24HourClock }, todayStart
     formatDayAndTime: createRelativeFormat('time.dayAndTime'),
     /** Uses a fixed date, because today can lack `hour` when daylight saving begins. */
     formatHourOfDay: (hour) => formatTime(new Date(2001, 0, 1, hour).getTime()),
-    /** Returns "09:00 – 11:05", or "15:00 – now" when `endAt` is null. */
-    formatRange: ({ startAt, endAt }) =>
-      translate('time.range', {
-        start: formatTime(startAt),
-        end: endAt === null ? translate('time.now') : formatTime(endAt),
-      }),
+    formatRange,
+    /** Like formatRange, and names the day unless the range starts today. */
+    formatDatedRange: (range) => formatRange(range, getRelativeDay(range.startAt) !== 'today'),
   };
 }

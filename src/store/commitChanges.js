@@ -1,9 +1,5 @@
-import { enqueueRecord } from '../database/outboxRepository';
-import { upsertPriority } from '../database/priorityRepository';
 import { runTransaction } from '../database/runTransaction';
-import { upsertSession } from '../database/sessionRepository';
-import { writeSetting } from '../database/settingRepository';
-import { isRunningSession } from '../domain/sessionRules';
+import { writeChanges } from '../database/writeRecords';
 import { getDayStartAt } from '../domain/time';
 import { dataLoaded } from './dataSlice';
 import { mergeWrittenSessions, readTodayData } from './loadData';
@@ -20,26 +16,6 @@ export function commitTransaction({ dispatch, database, clock }, writeRows) {
   }));
   dispatch(dataLoaded(todayData));
   return result;
-}
-
-/** Writes the running session last, because the unique index rejects a second running row. */
-export function writeRecords(database, { priorities = [], sessions = [] }) {
-  const otherSessions = sessions.filter((session) => !isRunningSession(session));
-  const orderedSessions = [...otherSessions, ...sessions.filter(isRunningSession)];
-  priorities.forEach((priority) => upsertPriority(database, priority));
-  orderedSessions.forEach((session) => upsertSession(database, session));
-}
-
-/** Queues the priorities last, so that the outbox, which sends the newest first, leads with them. */
-export function enqueueRecords(database, { priorities = [], sessions = [] }, now) {
-  sessions.forEach((session) => enqueueRecord(database, 'session', session, now));
-  priorities.forEach((priority) => enqueueRecord(database, 'priority', priority, now));
-}
-
-function writeChanges(database, { settings = {}, ...records }, now) {
-  writeRecords(database, records);
-  enqueueRecords(database, records, now);
-  Object.entries(settings).forEach(([key, value]) => writeSetting(database, key, value));
 }
 
 /**

@@ -1,7 +1,7 @@
 import { listPriorities } from '../database/priorityRepository';
 import { listSessionsInRange } from '../database/sessionRepository';
+import { enqueueRecords } from '../database/writeRecords';
 import { getDayStartAt } from '../domain/time';
-import { enqueueRecords } from './commitChanges';
 
 /** Queues the priorities and each session that is running or ended since yesterday's midnight. */
 export function enqueueWatchState(database, now) {

@@ -3,13 +3,11 @@ import { isActivePriority } from '../domain/priorityRules';
 import { isRunningSession } from '../domain/sessionRules';
 import { getDayTotals, getPriorityUsages } from '../domain/usage';
 import { createDateFormatter } from '../i18n/createDateFormatter';
-import { translate } from '../i18n/translate';
 
 export const selectOpenErrorCode = (state) => state.data.openErrorCode;
 export const selectDataVersion = (state) => state.data.dataVersion;
 export const selectNow = (state) => state.data.now;
 export const selectTodayStartAt = (state) => state.data.dayStartAt;
-export const selectSettings = (state) => state.data.settings;
 export const selectAppearance = (state) => state.data.settings.appearance;
 export const selectNeglectHour = (state) => state.data.settings.neglectHour;
 export const selectRecentSessions = (state) => state.data.recentSessions;
@@ -42,12 +40,3 @@ export const selectDateFormatter = createSelector(
   [selectLocale, selectTodayStartAt],
   createDateFormatter,
 );
-
-/** Returns the user's sentence for a command's `error`, naming `error.session` when it has one. */
-export function selectErrorMessage(state, { code, session, ...details }) {
-  if (!session) return translate(`errors.${code}`, details);
-  return translate(`errors.${code}`, {
-    name: selectPriorityById(state, session.priorityId).name,
-    range: selectDateFormatter(state).formatRange(session),
-  });
-}

@@ -1,5 +1,5 @@
 import {
-  createFixedDraft,
+  createRangeDraft,
   pickDuration,
   pickEndTime,
   pickStartTime,
@@ -47,7 +47,7 @@ describe('in the repeated hour', () => {
   const getSecondPass = (time) => `2022-10-30T${time}+01:00`;
 
   function applyPick(startTime, endTime, pick) {
-    return applyPicks(createFixedDraft(parseRange(startTime, endTime)), createDraftContext(), [
+    return applyPicks(createRangeDraft(parseRange(startTime, endTime)), createDraftContext(), [
       pick,
     ]);
   }

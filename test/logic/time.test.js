@@ -7,7 +7,7 @@ import {
   formatSessionLength,
   formatSpokenDuration,
 } from '../../src/i18n/formatDuration';
-import { selectDayTotals } from '../../src/store/selectors';
+import { selectDateFormatter, selectDayTotals } from '../../src/store/selectors';
 import { createSessionsTestApp, parseRange } from '../support/createSessionsTestApp';
 import { parseLocalTime } from '../support/parseLocalTime';
 import { recordStatements } from '../support/recordStatements';
@@ -126,6 +126,16 @@ test('the 365 days of a year follow one another without a gap', () => {
 });
 
 describe('text', () => {
+  test.each([
+    ['09:00', '10:00', /^09:00 – 10:00$/],
+    ['2027-01-07T09:00', '2027-01-07T10:00', /^Thu,? 7 Jan 09:00 – 10:00$/],
+    ['2027-01-06T15:00', '17:00', /^Wed,? 6 Jan 15:00 – Fri,? 8 Jan 17:00$/],
+  ])('an error names the range from %s to %s as %s', (startTime, endTime, expected) => {
+    const formatter = selectDateFormatter(createSessionsTestApp().app.getState());
+
+    expect(formatter.formatDatedRange(parseRange(startTime, endTime))).toMatch(expected);
+  });
+
   test.each([
     [0, '0m'],
     [45, '45m'],

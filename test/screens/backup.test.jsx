@@ -1,10 +1,16 @@
 import { writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFileTestApp } from '../support/createFileTestApp';
 import { parseRange } from '../support/createSessionsTestApp';
 import { renderApp, runAndSettle } from '../support/renderApp';
-import { getButton, openMenuItem, pressButton, queryHeading } from '../support/screenActions';
+import {
+  getButton,
+  openMenuItem,
+  pressButton,
+  pressElement,
+  queryHeading,
+} from '../support/screenActions';
 import { createTemporaryPath, deleteTemporaryDirectories } from '../support/temporaryDirectories';
 
 afterEach(deleteTemporaryDirectories);
@@ -70,7 +76,7 @@ describe('restore', () => {
   test('is busy before it writes', async () => {
     await pickExport();
 
-    fireEvent.press(getButton('Restore'));
+    pressElement(getButton('Restore'));
 
     expect(getButton('Restoring…')).toBeBusy();
     await runAndSettle(() => {});

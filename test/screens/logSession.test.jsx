@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createSessionsTestApp, parseRange } from '../support/createSessionsTestApp';
 import { createTestApp } from '../support/createTestApp';
-import { renderApp } from '../support/renderApp';
+import { renderApp, runAndSettle } from '../support/renderApp';
 import {
   enterText,
   getButton,
@@ -92,6 +92,14 @@ describe('opening', () => {
     expect(getButton(/^Start date/)).toHaveTextContent(/7 Jan$/);
   });
 
+  test('moves the suggestion when its time is taken elsewhere', async () => {
+    const { app, reading } = await openLogSession();
+
+    await runAndSettle(() => app.logSession(reading, parseRange('14:27', '15:12')));
+
+    expect(getButton('End time, 14:27')).toBeOnTheScreen();
+  });
+
   test('without priorities leads to Priority Edit', async () => {
     await renderApp(createTestApp());
 
@@ -104,7 +112,13 @@ describe('opening', () => {
 
 describe('errors', () => {
   test.each([
-    ['A session can’t start in the future.', [['Start time', '18:00']]],
+    [
+      'A session can’t start in the future.',
+      [
+        ['Start date', '12:00'],
+        ['Start time', '18:00'],
+      ],
+    ],
     ['A session can’t end in the future.', [['End time', '18:00']]],
     ['The end must be after the start.', [['End date', '2027-01-07T12:00']]],
     [
@@ -143,10 +157,10 @@ describe('errors', () => {
   test('are announced to a screen reader', async () => {
     await openLogSession();
 
-    await pickDateTime('Start time', '18:00');
+    await pickDateTime('End time', '18:00');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'A session can’t start in the future.',
+      'A session can’t end in the future.',
     );
   });
 });
@@ -187,6 +201,7 @@ describe('fixing an overlap', () => {
     await pressButton('End Deep work at 09:50');
 
     await pressButton('Close');
+    await pressButton('Discard');
 
     expect(app.listSessions()).toMatchObject([parseRange('09:00', '10:00')]);
   });

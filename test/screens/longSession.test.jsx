@@ -76,6 +76,15 @@ describe('the end time', () => {
     expect(app.listSessions()).toMatchObject([parseRange(START_TIME, '2027-01-08T00:30')]);
   });
 
+  test('can be undone', async () => {
+    const app = await launchWithTimer();
+    await pressButton('End at 21:00');
+
+    await pressButton('Undo');
+
+    expect(app.listSessions()).toMatchObject([parseRange(START_TIME, null)]);
+  });
+
   test('cannot be in the future', async () => {
     await launchWithTimer();
 

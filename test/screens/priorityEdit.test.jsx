@@ -9,6 +9,7 @@ import {
   longPressButton,
   performAccessibilityAction,
   pressButton,
+  pressElement,
   queryHeading,
   selectOption,
 } from '../support/screenActions';
@@ -87,6 +88,15 @@ describe('the budget stepper', () => {
     await pressButton('Increase Daily budget');
 
     expect(screen.getByText('35m')).toBeOnTheScreen();
+  });
+
+  test('counts both taps of a double tap', async () => {
+    await openNewPriority();
+
+    pressElement(getButton('Increase Daily budget'));
+    await pressButton('Increase Daily budget');
+
+    expect(screen.getByText('40m')).toBeOnTheScreen();
   });
 
   test('repeats while held, down to the minimum', async () => {
@@ -177,7 +187,7 @@ describe('Quick Edit', () => {
     expect(queryHeading('Quick edit')).toBeOnTheScreen();
   });
 
-  test('saves its three fields and keeps a concurrent change to another', async () => {
+  test('writes exactly its three fields', async () => {
     const { app, reading } = await openQuickEdit();
     await enterText('Name', 'Novels');
     await selectOption('1 hour');
@@ -214,6 +224,16 @@ describe('Delete', () => {
     await pressButton('Delete');
     return app;
   }
+
+  test('is not confirmed by the second tap of a double tap', async () => {
+    const { app } = await openQuickEdit();
+    await pressButton('Alarm and more options');
+
+    pressElement(getButton('Delete'));
+    await pressButton('Delete with 2 sessions');
+
+    expect(app.listSessions()).toHaveLength(2);
+  });
 
   test('can archive the priority and keep its sessions', async () => {
     const app = await openRemovalChoice();

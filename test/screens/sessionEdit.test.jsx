@@ -6,6 +6,7 @@ import {
   pickDateTime,
   pressButton,
   queryHeading,
+  reportPickerValue,
   selectOption,
 } from '../support/screenActions';
 
@@ -51,13 +52,21 @@ describe('a past session', () => {
     expect(getButton('Deep work, 45 minutes, 14:00 – 14:45')).toBeOnTheScreen();
   });
 
-  test('is deleted from its form, with Undo on offer', async () => {
+  test('is deleted from its form', async () => {
     const { app } = await openPastSession();
 
     await pressButton('Delete');
 
     expect(app.listSessions()).toHaveLength(1);
-    expect(getButton('Undo')).toBeOnTheScreen();
+  });
+
+  test('returns on Undo after a delete from its form', async () => {
+    const { app } = await openPastSession();
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+
+    expect(app.listSessions()).toHaveLength(2);
   });
 });
 
@@ -77,7 +86,7 @@ describe('the running session', () => {
     expect(queryHeading('Running session')).toBeOnTheScreen();
   });
 
-  test('changes its priority from the banner and returns to Today', async () => {
+  test('changes its priority from the banner', async () => {
     await openFromBanner();
 
     await selectOption('Deep work');
@@ -97,6 +106,30 @@ describe('the running session', () => {
       parseRange('14:00:12', '14:50'),
       parseRange('14:50', null),
     ]);
+  });
+
+  test('takes over a late switch across a mistaken tap', async () => {
+    const { app, deepWork, reading } = createSessionsTestApp({ now: '15:00:03' });
+    app.logSession(deepWork, parseRange('15:00:00', '15:00:03'));
+    app.startSession(reading);
+    await renderApp(app);
+    await pressButton(/^Reading is running/);
+
+    await pickDateTime('Start time', '14:50');
+    await pressButton('Remove that session of under a minute');
+    await pressButton('Save session');
+
+    expect(app.listSessions()).toMatchObject([parseRange('14:50', null)]);
+  });
+
+  test('can be ended at an earlier time', async () => {
+    const { app } = await openFromBanner();
+
+    await pressButton('Still running. Set an end time');
+    await reportPickerValue('15:05');
+    await pressButton('Save session');
+
+    expect(app.listSessions()[1]).toMatchObject(parseRange('15:00:27', '15:05'));
   });
 
   test('stays stopped when it was stopped elsewhere while the form was open', async () => {

@@ -23,7 +23,7 @@ describe('without active priorities', () => {
     expect(queryButton(/left/)).toBeNull();
   });
 
-  test('an archived priority is hidden, and the way back to it is offered', async () => {
+  test('the empty state leads to the archived priorities', async () => {
     const app = createTestApp();
     app.dispatch(archivePriority({ id: app.createPriority({ name: 'Reading' }).id }));
     await renderApp(app);
@@ -91,6 +91,16 @@ describe('timing', () => {
     await pressButton(buttonName);
 
     expect(haptics[methodName]).toHaveBeenCalledTimes(1);
+  });
+
+  test('a session that blocks a start after the clock moved back can be opened', async () => {
+    const { app } = await renderRunningApp();
+    await runAndSettle(() => app.setNow('2027-01-07T15:00'));
+    await pressButton(/^Exercise/);
+
+    await pressButton('Edit');
+
+    expect(queryHeading('Running session')).toBeOnTheScreen();
   });
 
   test('a failed write says that nothing changed', async () => {

@@ -11,10 +11,9 @@ i18n.options.parseMissingKeyHandler = (key) => {
   throw new Error(`no translation for key ${key}`);
 };
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  dismissToast();
-});
+jest.useFakeTimers();
+
+beforeEach(dismissToast);
 
 /** Runs `execute`, then lets the subscribers, promises and animations that it started finish. */
 export async function runAndSettle(execute) {

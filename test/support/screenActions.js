@@ -18,8 +18,13 @@ export function queryHeading(name) {
   return screen.queryByRole('heading', { name });
 }
 
+/** Every press lands on the same point, so only the fake time separates two of them. */
+export function pressElement(element) {
+  fireEvent.press(element, { timeStamp: Date.now(), nativeEvent: { pageX: 0, pageY: 0 } });
+}
+
 export function pressButton(name) {
-  return runAndSettle(() => fireEvent.press(getButton(name)));
+  return runAndSettle(() => pressElement(getButton(name)));
 }
 
 export function longPressButton(name) {
@@ -34,7 +39,7 @@ export function performAccessibilityAction(name, actionName) {
 
 /** Selects the radio named `name`. `index` chooses among several groups that have one. */
 export function selectOption(name, index = 0) {
-  return runAndSettle(() => fireEvent.press(screen.getAllByRole('radio', { name })[index]));
+  return runAndSettle(() => pressElement(screen.getAllByRole('radio', { name })[index]));
 }
 
 export function enterText(label, text) {
@@ -45,7 +50,7 @@ export function enterText(label, text) {
 export async function openMenuItem(name) {
   await pressButton('Open menu');
   const item = screen.getAllByText(name, { includeHiddenElements: true }).at(-1);
-  await runAndSettle(() => fireEvent.press(item));
+  await runAndSettle(() => pressElement(item));
 }
 
 /** Reports `time`, in any form that parseLocalTime accepts, from the open native picker. */

@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { Notice } from '../Notice';
 import { dismissToast } from '../showToast';
 import { DiscardPrompt } from './DiscardPrompt';
@@ -17,23 +18,31 @@ export const SHEET_PADDING = 20;
 
 /**
  * The content of every `transparentModal` route. `children` scroll, while `failureMessage` and
- * `footer` stay above the keyboard. With `hasUnsavedText`, a dismissal asks first. The panel fits
+ * `footer` stay above the keyboard. With `hasUnsavedChanges`, a dismissal asks first. The panel fits
  * its content unless it has a `height`, and shrinks to the screen in both cases.
  */
-export function Sheet({ title, height, footer, failureMessage, hasUnsavedText = false, children }) {
+export function Sheet({
+  title,
+  height,
+  footer,
+  failureMessage,
+  hasUnsavedChanges = false,
+  children,
+}) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const discardPrompt = useDiscardPrompt(hasUnsavedText);
+  const discardPrompt = useDiscardPrompt(hasUnsavedChanges);
   const { panelStyle, dragGesture } = useSheetMotion(requestDismissal);
   const { scrollViewProps, revealView } = useScrollReveal();
+  const handleBackdropPress = useDoubleTapGuard(requestDismissal);
 
   // A toast from the screen behind would cover the footer.
   useEffect(dismissToast, []);
 
   function requestDismissal() {
     navigation.goBack();
-    return !hasUnsavedText;
+    return !hasUnsavedChanges;
   }
 
   return (
@@ -46,7 +55,7 @@ export function Sheet({ title, height, footer, failureMessage, hasUnsavedText = 
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={requestDismissal}
+        onPress={handleBackdropPress}
         style={StyleSheet.absoluteFill}
       />
       <Animated.View

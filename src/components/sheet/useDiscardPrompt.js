@@ -4,12 +4,12 @@ import { useState } from 'react';
 // A form leaves with one of these after a successful write. Any other removal is a dismissal.
 const COMPLETION_ACTION_TYPES = ['POP', 'POP_TO'];
 
-/** While `hasUnsavedText`, defers every dismissal, Android's back button included, to a prompt. */
-export function useDiscardPrompt(hasUnsavedText) {
+/** While `hasUnsavedChanges`, defers every dismissal, Android's back button included, to a prompt. */
+export function useDiscardPrompt(hasUnsavedChanges) {
   const navigation = useNavigation();
   const [deferredAction, setDeferredAction] = useState(null);
 
-  usePreventRemove(hasUnsavedText, ({ data: { action } }) => {
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     if (COMPLETION_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
     else setDeferredAction(action);
   });

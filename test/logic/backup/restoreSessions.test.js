@@ -142,7 +142,29 @@ describe('a session running since 12:00 in the file', () => {
     expect(selectRunningSession(newApp.getState())).toEqual(session);
   });
 
-  test('ends after a minute when it started more than 24 hours ago', async () => {
+  test('ends at the time of the export when it started more than 24 hours ago', async () => {
+    oldApp.setNow('15:00');
+    newApp.setNow('2027-01-09T15:00');
+
+    await restoreIntoNewApp();
+
+    expect(getRestoredEndAt()).toBe(parseLocalTime('15:00'));
+  });
+
+  test('ends at the start of a session on this device that precedes the export', async () => {
+    oldApp.setNow('15:00');
+    newApp.setNow('16:00');
+    newApp.logSession(newApp.createPriority({ name: 'Guitar' }), {
+      startAt: '14:00',
+      endAt: '14:30',
+    });
+
+    await restoreIntoNewApp();
+
+    expect(getRestoredEndAt()).toBe(parseLocalTime('14:00'));
+  });
+
+  test('ends after a minute when it was exported as it started, over 24 hours ago', async () => {
     newApp.setNow('2027-01-09T12:01');
 
     await restoreIntoNewApp();

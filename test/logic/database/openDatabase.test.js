@@ -2,7 +2,7 @@ import { copyFileSync, readFileSync, truncateSync, writeFileSync } from 'node:fs
 import { join } from 'node:path';
 import { SCHEMA_VERSION } from '../../../src/database/migrations';
 import { prepareDatabase, readSchemaVersion } from '../../../src/database/prepareDatabase';
-import { selectOpenErrorCode, selectSettings } from '../../../src/store/selectors';
+import { selectOpenErrorCode } from '../../../src/store/selectors';
 import { createFileTestApp } from '../../support/createFileTestApp';
 import { copyWithWal, editFile, PAGE_BYTE_COUNT, readTables } from '../../support/databaseFiles';
 import { injectStatementFailure } from '../../support/injectStatementFailure';
@@ -64,7 +64,7 @@ describe('the saved version 1 database', () => {
   });
 
   test('opens with its settings', () => {
-    expect(selectSettings(launchApp().getState())).toMatchObject({
+    expect(launchApp().getState().data.settings).toMatchObject({
       appearance: 'dark',
       neglectHour: 16,
     });

@@ -23,10 +23,10 @@ import {
 } from '../../../src/features/sync/services/outboxCommands';
 import { readTodayData } from '../../../src/store/loadData';
 import { createFileTestApp } from '../../support/createFileTestApp';
+import { parseRange } from '../../support/createSessionsTestApp';
 import { createHistoryFile, readTables } from '../../support/databaseFiles';
 import { generateHistory } from '../../support/generateHistory';
 import { injectStatementFailure } from '../../support/injectStatementFailure';
-import { parseLocalTime } from '../../support/parseLocalTime';
 import { deleteTemporaryDirectories } from '../../support/temporaryDirectories';
 
 let app;
@@ -45,10 +45,6 @@ beforeEach(() => {
 });
 
 afterEach(deleteTemporaryDirectories);
-
-function parseRange(startAt, endAt) {
-  return { startAt: parseLocalTime(startAt), endAt: parseLocalTime(endAt) };
-}
 
 function createDelivery(entity, record, changes) {
   return applyRemoteRecord({

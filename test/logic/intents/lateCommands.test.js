@@ -158,3 +158,13 @@ describe('after the clock has moved back', () => {
     expect(app.describeSessions()).toEqual(['Exercise 11:00-12:00', 'Reading 12:00-now']);
   });
 });
+
+test('a stop after the clock has moved back names the clock as the cause', async () => {
+  const { app, reading } = createIntentApp();
+  app.startSession(reading);
+  app.setNow('11:00');
+
+  const { text } = await app.sendStop();
+
+  expect(text).toMatch(/^The clock is earlier than Reading, 12:00 – now/);
+});

@@ -1,5 +1,5 @@
 import {
-  createFixedDraft,
+  createRangeDraft,
   createSuggestedDraft,
   pickDuration,
   pickEndDate,
@@ -10,6 +10,7 @@ import {
 import { MINUTE_MS } from '../../../src/domain/time';
 import { applyPicks, createDraftContext } from '../../support/applyPicks';
 import { parseRange } from '../../support/createSessionsTestApp';
+import { parseLocalTime } from '../../support/parseLocalTime';
 
 function editNewDraft(picks, contextOptions) {
   const context = createDraftContext(contextOptions);
@@ -17,7 +18,7 @@ function editNewDraft(picks, contextOptions) {
 }
 
 function editStoredRange(range, picks, contextOptions) {
-  return applyPicks(createFixedDraft(range), createDraftContext(contextOptions), picks);
+  return applyPicks(createRangeDraft(range), createDraftContext(contextOptions), picks);
 }
 
 describe('before a time is picked', () => {
@@ -52,6 +53,26 @@ describe('before a time is picked', () => {
   });
 });
 
+describe('the day of a picked start time', () => {
+  test.each([
+    ['00:05', '00:20', '2027-01-08T00:05'],
+    ['23:30', '00:45', '2027-01-07T23:30'],
+  ])('%s, picked at %s, is %s', (startTime, now, expectedStart) => {
+    const draft = editNewDraft([[pickStartTime, startTime]], { now });
+
+    expect(draft.startAt).toBe(parseLocalTime(expectedStart));
+  });
+
+  test('is today again after the wheel has passed a later time', () => {
+    const draft = editNewDraft([
+      [pickStartTime, '18:00'],
+      [pickStartTime, '09:00'],
+    ]);
+
+    expect(draft.startAt).toBe(parseLocalTime('09:00'));
+  });
+});
+
 describe('once a start is picked', () => {
   test('the end follows it by the duration', () => {
     expect(editNewDraft([[pickStartTime, '09:00']])).toMatchObject(parseRange('09:00', '09:30'));
@@ -73,8 +94,8 @@ describe('once a start is picked', () => {
 
 describe('the end', () => {
   test.each([
-    ['09:00', '10:00', '2027-01-08T10:00'],
-    ['23:30', '00:20', '2027-01-09T00:20'],
+    ['2027-01-08T09:00', '10:00', '2027-01-08T10:00'],
+    ['2027-01-07T23:30', '00:20', '2027-01-08T00:20'],
   ])('of %s to %s is %s', (startTime, endTime, expectedEnd) => {
     const draft = editNewDraft([
       [pickStartTime, startTime],

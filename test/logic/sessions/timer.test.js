@@ -1,6 +1,6 @@
 import { archivePriority } from '../../../src/features/priorities/services/priorityCommands';
 import { startSession, stopSession } from '../../../src/features/sessions/services/timerCommands';
-import { selectErrorMessage } from '../../../src/store/selectors';
+import { selectErrorMessage } from '../../../src/store/selectErrorMessage';
 import { createSessionsTestApp, parseRange } from '../../support/createSessionsTestApp';
 
 test('a running session survives a restart', async () => {

@@ -1,11 +1,13 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { checkpointDatabase } from '../../../database/checkpointDatabase';
 import { runAndClose } from '../../../database/runAndClose';
+import { writeSetting } from '../../../database/settingRepository';
 import {
   isCorruptionError,
   isDiskFullError,
   isNotDatabaseError,
 } from '../../../database/sqliteErrors';
+import { selectRunningSession } from '../../../store/selectors';
 import { tryDeleteCopy } from './tryDeleteCopy';
 
 /** Moves the copied WAL into the copy, which leaves the original files untouched. */
@@ -27,6 +29,8 @@ export function exportDatabase() {
     const fileName = `timebudget-${lightFormat(clock.now(), 'yyyy-MM-dd')}.sqlite`;
     let copy = null;
     try {
+      // A much later restore ends the running session at this time.
+      if (selectRunningSession(getState())) writeSetting(database, 'exportedAt', clock.now());
       // Both calls are synchronous, so no write lands between the checkpoint and the copy.
       if (database) checkpointDatabase(database);
       copy = fileExporter.copyDatabase(fileName);

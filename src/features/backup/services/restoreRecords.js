@@ -2,6 +2,7 @@ import { countLiveRecords } from '../../../database/countLiveRecords';
 import {
   readEndedSessionBatches,
   readExportedPriorities,
+  readExportTime,
   readRunningSessions,
 } from '../../../database/exportReader';
 import { findPriority, listPriorities, upsertPriority } from '../../../database/priorityRepository';
@@ -10,7 +11,11 @@ import {
   findSessionVersions,
   upsertSessions,
 } from '../../../database/sessionBatchRepository';
-import { findLatestSession, findSession } from '../../../database/sessionRepository';
+import {
+  findLatestSession,
+  findSession,
+  listSessionsInRange,
+} from '../../../database/sessionRepository';
 import { listRestorablePriorities, planPriorityRestore } from '../../../domain/priorityRestore';
 import { supersedeTombstone } from '../../../domain/restoredRecords';
 import {
@@ -30,6 +35,12 @@ function restorePriorities({ source, database, now }) {
   return { validCount: priorities.length, targetById };
 }
 
+/** Returns the time of the export, or the start of a stored session that precedes it. */
+function getKnownRunningUntilAt({ source, database, now }, { startAt }) {
+  const endAt = Math.min(readExportTime(source) ?? startAt, now);
+  return listSessionsInRange(database, { startAt, endAt })[0]?.startAt ?? endAt;
+}
+
 /** Yields the valid sessions. The running one is last, as its end depends on those stored by then. */
 function* readSessionBatches({ source, database, now }, targetById) {
   for (const exportedSessions of readEndedSessionBatches(source)) {
@@ -41,6 +52,7 @@ function* readSessionBatches({ source, database, now }, targetById) {
       storedSession: findSession(database, session.id),
       priority: findPriority(database, session.priorityId),
       latestSession: findLatestSession(database),
+      knownRunningUntilAt: getKnownRunningUntilAt({ source, database, now }, session),
       now,
     });
     yield [resolvedSession];

@@ -1,6 +1,6 @@
 import { parseIntentCommand } from '../../../domain/intentCommands';
 import { i18n, translate } from '../../../i18n/translate';
-import { selectErrorMessage } from '../../../store/selectors';
+import { selectErrorMessage } from '../../../store/selectErrorMessage';
 import { runIntentCommand } from './runIntentCommand';
 
 function createReply(state, { error, text }) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { getDefaultPriorityFields, validatePriority } from '../../../domain/priorityRules';
+import { hasChangedFields } from '../../../domain/records';
 import { selectPriorities } from '../../../store/selectors';
 import { addPriority, editPriority } from '../services/priorityCommands';
 
@@ -18,7 +19,7 @@ export function usePriorityForm(storedPriority) {
   return {
     fields,
     error: validatePriority(fields, priorities),
-    hasUnsavedText: fields.name.trim() !== initialFields.name,
+    hasUnsavedChanges: hasChangedFields(initialFields, changes),
     createSetter: (key) => (value) => setChanges((current) => ({ ...current, [key]: value })),
     createSaveCommand: () =>
       storedPriority ? editPriority({ id: storedPriority.id, changes }) : addPriority(fields),

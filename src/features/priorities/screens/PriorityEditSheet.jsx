@@ -12,15 +12,15 @@ import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { selectPriorityById } from '../../../store/selectors';
 import { AlarmField } from '../components/AlarmField';
 import { BudgetField } from '../components/BudgetField';
-import { ColourField } from '../components/ColourField';
 import { RemovePriorityChoice } from '../components/RemovePriorityChoice';
+import { SwatchField } from '../components/SwatchField';
 import { usePriorityForm } from '../hooks/usePriorityForm';
 
 /** Priority Edit, or Quick Edit with `isQuickEdit`. Without `priorityId` it adds a priority. */
 export function PriorityEditSheet({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const storedPriority = useSelector((state) => selectPriorityById(state, params.priorityId));
-  const { fields, error, hasUnsavedText, createSetter, createSaveCommand } =
+  const { fields, error, hasUnsavedChanges, createSetter, createSaveCommand } =
     usePriorityForm(storedPriority);
   const { submitCommand, failureMessage } = useFormSubmission();
   const errorMessage = useErrorMessage(error);
@@ -47,7 +47,7 @@ export function PriorityEditSheet({ navigation, route: { params = {} } }) {
   return (
     <Sheet
       title={t(storedPriority ? `priorities.${step}` : 'priorities.new')}
-      hasUnsavedText={hasUnsavedText}
+      hasUnsavedChanges={hasUnsavedChanges}
       failureMessage={failureMessage}
       footer={
         <SheetActions
@@ -78,7 +78,7 @@ export function PriorityEditSheet({ navigation, route: { params = {} } }) {
         onChangeText={createSetter('name')}
       />
       <BudgetField value={fields.dailyBudgetMin} onChange={createSetter('dailyBudgetMin')} />
-      <ColourField value={fields.colour} onChange={createSetter('colour')} />
+      <SwatchField value={fields.colour} onChange={createSetter('colour')} />
       {step === 'quickEdit' ? (
         <Button
           variant="secondary"

@@ -28,14 +28,14 @@ function commitValidPriority(context, unnormalizedPriority) {
   return { priority };
 }
 
-function getLastSortOrder(context) {
+function readNextSortOrder(context) {
   return getNextSortOrder(selectPriorities(context.getState()));
 }
 
 /** Takes `{ name, dailyBudgetMin, colour, alarmLeadMin }`. Returns `{ priority }`. */
 export const addPriority = defineCommand((context, fields) => {
   const id = context.createId();
-  const sortOrder = getLastSortOrder(context);
+  const sortOrder = readNextSortOrder(context);
   const priority = createRecord({ ...fields, id, sortOrder, archived: false }, context.clock.now());
   return commitValidPriority(context, priority);
 });
@@ -47,7 +47,7 @@ export const editPriority = definePriorityCommand((context, priority, { changes 
 });
 
 export const unarchivePriority = definePriorityCommand((context, priority) => {
-  const changes = { archived: false, sortOrder: getLastSortOrder(context) };
+  const changes = { archived: false, sortOrder: readNextSortOrder(context) };
   return commitValidPriority(context, updateRecord(priority, changes, context.clock.now()));
 });
 

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../../context/RuntimeContext';
 import { listSessionsInRange } from '../../../database/sessionRepository';
-import { createFixedDraft, createSuggestedDraft } from '../../../domain/rangeDraft';
+import { createRangeDraft, createSuggestedDraft, pickDuration } from '../../../domain/rangeDraft';
 import { getNeighbourTrims, validateSessionTimes } from '../../../domain/sessionEdits';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { selectNow } from '../../../store/selectors';
-import { listSessionsNearStart } from '../services/listSessionsNearStart';
+import { listSessionsInEnteredRange } from '../services/listSessionsInEnteredRange';
 
 /**
  * Holds and validates the times of a session form. It starts from `initialRange` or, without one,
@@ -15,24 +15,29 @@ import { listSessionsNearStart } from '../services/listSessionsNearStart';
 export function useRangeForm({ initialRange, storedSession, dayAt }) {
   const { database } = useServices();
   const now = useSelector(selectNow);
+  const [openedAt] = useState(now);
   const isNeighbour = (session) => session.id !== storedSession?.id;
   const context = {
     now,
-    dayAt: dayAt ?? now,
+    dayAt: dayAt ?? openedAt,
     listNeighbours: (range) => listSessionsInRange(database, range).filter(isNeighbour),
   };
 
-  const [editedDraft, setDraft] = useState(() =>
-    initialRange ? createFixedDraft(initialRange) : createSuggestedDraft(context),
+  const [initialDraft] = useState(() =>
+    initialRange ? createRangeDraft(initialRange) : createSuggestedDraft(context),
   );
+  const [editedDraft, setDraft] = useState(initialDraft);
   const [trimSessionIds, setTrimSessionIds] = useState([]);
-  // A running session can be stopped elsewhere while its form is open.
-  const draft = { ...editedDraft, endAt: editedDraft.endAt ?? storedSession.endAt };
+  // While the form is open, Siri or the watch can stop the session or take the suggested time.
+  const draft = editedDraft.isStartPicked
+    ? { ...editedDraft, endAt: editedDraft.endAt ?? storedSession.endAt }
+    : pickDuration(editedDraft, editedDraft.durationMs, { ...context, now: openedAt });
   const range = { startAt: draft.startAt, endAt: draft.endAt };
-  const neighbours = useDatabaseQuery(listSessionsNearStart, range).filter(isNeighbour);
+  const neighbours = useDatabaseQuery(listSessionsInEnteredRange, range).filter(isNeighbour);
 
   return {
     range,
+    isEdited: editedDraft !== initialDraft,
     trimSessionIds,
     trims: getNeighbourTrims(range, neighbours, trimSessionIds),
     error: validateSessionTimes({ session: range, storedSession, neighbours, trimSessionIds, now }),

@@ -19,13 +19,14 @@ export function SessionEditSheet({ navigation, route }) {
   const { t } = useTranslation();
   const { submitCommand, failureMessage } = useFormSubmission();
   const { showDayOfSession } = useSessionDayNavigation();
-  const { showDeletionToast } = useUndoToast();
+  const { showDeletionToast, showStopToast } = useUndoToast();
 
   function handleSave(fields, trimSessionIds) {
     const changes = getChangedFields(session, fields);
     submitCommand(editSession({ id: session.id, changes, trimSessionIds }), (result) => {
       if (isFromToday) navigation.pop();
       else showDayOfSession(result.session, dayAt);
+      if (result.undoSteps) showStopToast(result.session, result.undoSteps);
     });
   }
 

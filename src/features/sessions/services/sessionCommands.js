@@ -1,11 +1,12 @@
 import { findSession, listSessionsInRange } from '../../../database/sessionRepository';
 import { createRecord, hasChangedFields, updateRecord } from '../../../domain/records';
 import { applySessionEdit, planSessionSave } from '../../../domain/sessionEdits';
+import { isRunningSession } from '../../../domain/sessionRules';
 import { normalizeNote } from '../../../domain/text';
 import { commitChanges } from '../../../store/commitChanges';
 import { defineCommand } from '../../../store/defineCommand';
 import { selectPriorityById } from '../../../store/selectors';
-import { createUndoStep } from './undoSessionWrite';
+import { createResumeStep, createUndoStep } from './undoSessionWrite';
 
 /** Defines a command on the session with `parameters.id`, which is refused if that is deleted. */
 function defineSessionCommand(runCommand) {
@@ -45,12 +46,17 @@ export const logSession = defineCommand((context, parameters) => {
   return commitValidSession(context, session, { trimSessionIds });
 });
 
-/** Takes `{ id, changes, trimSessionIds }`. Fields outside `changes` keep their stored values. */
+/**
+ * Takes `{ id, changes, trimSessionIds }`. Fields outside `changes` keep their stored values.
+ * Returns `{ session }`, plus `undoSteps` if the edit stopped it.
+ */
 export const editSession = defineSessionCommand((context, storedSession, parameters) => {
   const { changes, trimSessionIds } = parameters;
   if (!hasChangedFields(storedSession, changes)) return { session: storedSession };
   const session = applySessionEdit(storedSession, changes, context.clock.now());
-  return commitValidSession(context, session, { storedSession, trimSessionIds });
+  const result = commitValidSession(context, session, { storedSession, trimSessionIds });
+  const hasStopped = !result.error && isRunningSession(storedSession) && !isRunningSession(session);
+  return hasStopped ? { ...result, undoSteps: [createResumeStep(result.session)] } : result;
 });
 
 /** Takes `{ id }`. Returns `{ undoSteps }`. */

@@ -4,9 +4,7 @@ import { planStart, planStop } from '../../../domain/timer';
 import { commitChanges } from '../../../store/commitChanges';
 import { defineCommand } from '../../../store/defineCommand';
 import { selectPriorityById, selectRunningSession } from '../../../store/selectors';
-import { createUndoStep } from './undoSessionWrite';
-
-const RESUME_CHANGES = { endAt: null, deleted: false };
+import { createResumeStep, createUndoStep } from './undoSessionWrite';
 
 /**
  * Starts a session on `priorityId` and stops the running one. Returns `{ startedSession }`, plus
@@ -36,7 +34,7 @@ export const startSession = defineCommand((context, parameters) => {
   commitChanges(context, { sessions: [stoppedSession, startedSession] });
   const undoSteps = [
     createUndoStep(startedSession, { deleted: true }),
-    createUndoStep(stoppedSession, RESUME_CHANGES),
+    createResumeStep(stoppedSession),
   ];
   return { startedSession, stoppedSession, undoSteps };
 });
@@ -49,5 +47,5 @@ export const stopSession = defineCommand((context, { at = context.clock.now() } 
   const { stoppedSession, error } = planStop(runningSession, at);
   if (error) return { error };
   commitChanges(context, { sessions: [stoppedSession] });
-  return { stoppedSession, undoSteps: [createUndoStep(stoppedSession, RESUME_CHANGES)] };
+  return { stoppedSession, undoSteps: [createResumeStep(stoppedSession)] };
 });

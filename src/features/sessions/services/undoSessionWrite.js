@@ -10,6 +10,10 @@ export function createUndoStep(session, changes) {
   return { session, changes };
 }
 
+export function createResumeStep(stoppedSession) {
+  return createUndoStep(stoppedSession, { endAt: null, deleted: false });
+}
+
 function validateRestoredSession(context, restoredSession, undoneIds) {
   const overlappingSession = listSessionsInRange(context.database, restoredSession).find(
     (session) => !undoneIds.includes(session.id),

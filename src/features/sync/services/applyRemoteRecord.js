@@ -7,13 +7,14 @@ import {
   listSessionsOfPriority,
 } from '../../../database/sessionRepository';
 import { writeSetting } from '../../../database/settingRepository';
+import { enqueueRecords, writeRecords } from '../../../database/writeRecords';
 import { shouldApplyRecord } from '../../../domain/merge';
 import {
   repairPriority,
   repairReceivedSession,
   repairStoredSessions,
 } from '../../../domain/mergeRepairs';
-import { commitTransaction, enqueueRecords, writeRecords } from '../../../store/commitChanges';
+import { commitTransaction } from '../../../store/commitChanges';
 import { defineCommand } from '../../../store/defineCommand';
 
 /** Writes `receivedPriority` and its repairs. Returns the repairs. */

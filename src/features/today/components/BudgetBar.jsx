@@ -6,6 +6,8 @@ import { useTheme } from '../../../context/ThemeContext';
 import { applyOpacity } from '../../../utils/applyOpacity';
 
 const BAR_HEIGHT = 10;
+// The gradient shades towards the text colour, which can only raise the contrast with the track.
+const SHADE_OPACITIES = [0, 0.14];
 const STRIPE_SPACING = 6;
 const STRIPE_COUNT = 160;
 const STRIPES_PATH = Array.from(
@@ -30,10 +32,10 @@ export function BudgetBar({ color, usedMin, budgetMin }) {
     >
       <Animated.View style={[usedMin > 0 && styles.visibleFill, fillStyle]}>
         <LinearGradient
-          colors={[applyOpacity(color, 0.72), color]}
+          colors={SHADE_OPACITIES.map((opacity) => applyOpacity(colors.text, opacity))}
           start={[0, 0]}
           end={[1, 0]}
-          style={styles.gradient}
+          style={[styles.gradient, { backgroundColor: color }]}
         />
       </Animated.View>
       {isOver && (

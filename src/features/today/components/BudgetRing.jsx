@@ -3,13 +3,10 @@ import { RingArc } from '../../../components/RingArc';
 import { RingCanvas } from '../../../components/RingCanvas';
 import { TINT_OPACITY } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
+import { sumBudgetMin } from '../../../domain/usage';
 
 // The fraction of a turn between two arcs: room for both round caps and a visible space.
 const GAP_FRACTION = 0.05;
-
-function sumBudgetMin(budgets) {
-  return budgets.reduce((totalMin, budget) => totalMin + budget.dailyBudgetMin, 0);
-}
 
 /** One arc for each of `budgets`, `{ colour, dailyBudgetMin, usedMin }`, filled as far as it is used. */
 export function BudgetRing({ size, budgets, center }) {

@@ -35,7 +35,7 @@ export function PriorityList() {
           {formatTotals(formatDuration)}
         </AppText>
       </View>
-      {usages.map(({ priority, usedMin, isRunning, isNeglected }) => (
+      {usages.map(({ priority, usedMin, remainingMin, isRunning, isNeglected }) => (
         <PriorityRow
           key={priority.id}
           priorityId={priority.id}
@@ -43,6 +43,7 @@ export function PriorityList() {
           colour={priority.colour}
           budgetMin={priority.dailyBudgetMin}
           usedMin={usedMin}
+          remainingMin={remainingMin}
           isRunning={isRunning}
           isNeglected={isNeglected}
         />

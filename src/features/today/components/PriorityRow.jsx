@@ -24,6 +24,7 @@ export const PriorityRow = memo(function PriorityRow({
   colour,
   budgetMin,
   usedMin,
+  remainingMin,
   isRunning,
   isNeglected,
 }) {
@@ -33,7 +34,6 @@ export const PriorityRow = memo(function PriorityRow({
   const { colors, getPriorityColor } = useTheme();
   const { startTimer } = useTimerActions();
   const color = getPriorityColor(colour);
-  const remainingMin = budgetMin - usedMin;
   const labelParts = [
     name,
     formatRemaining(remainingMin, formatSpokenDuration),

@@ -1,5 +1,6 @@
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CenteredScrollView } from '../../../components/CenteredScrollView';
 import { MessageView } from '../../../components/MessageView';
@@ -9,6 +10,8 @@ import { SWATCHES } from '../../../domain/swatches';
 import { selectPriorities } from '../../../store/selectors';
 import { PrioritySetupButton } from '../../priorities/components/PrioritySetupButton';
 import { BudgetRing } from './BudgetRing';
+
+const SHORT_SCREEN_HEIGHT = 660;
 
 const ILLUSTRATION_BUDGETS = [
   { colour: SWATCHES.violet, dailyBudgetMin: 120, usedMin: 90 },
@@ -21,6 +24,7 @@ export function TodayEmptyState() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const hasArchivedPriority = useSelector((state) => selectPriorities(state).length > 0);
+  const ringSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 96 : 176;
   const textKey = hasArchivedPriority ? 'today.allArchived' : 'today.empty';
 
   return (
@@ -28,9 +32,9 @@ export function TodayEmptyState() {
       <MessageView
         illustration={
           <BudgetRing
-            size={176}
+            size={ringSize}
             budgets={ILLUSTRATION_BUDGETS}
-            center={<Sun size={52} color={colors.accent} />}
+            center={<Sun size={ringSize * 0.3} color={colors.accent} />}
           />
         }
         title={t(`${textKey}.title`)}

@@ -44,7 +44,7 @@ export function SessionRow({ session, dayAt, shareMs, startsBeforeDay, endsAfter
       onDelete={handleDelete}
       style={styles.row}
     >
-      <View style={[styles.colourStrip, { backgroundColor: getPriorityColor(priority.colour) }]} />
+      <View style={[styles.colorStrip, { backgroundColor: getPriorityColor(priority.colour) }]} />
       <View style={styles.texts}>
         <AppText weight="semibold">{priority.name}</AppText>
         <AppText variant="detail" color="textMuted">
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 7,
   },
-  colourStrip: { alignSelf: 'stretch', width: 4, marginVertical: 3, borderRadius: 2 },
+  colorStrip: { alignSelf: 'stretch', width: 4, marginVertical: 3, borderRadius: 2 },
   texts: { flex: 1 },
   share: { maxWidth: '45%', alignItems: 'flex-end' },
   mark: { textAlign: 'right' },

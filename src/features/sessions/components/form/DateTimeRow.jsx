@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
+import { Keyboard, View } from 'react-native';
 import { NativePicker } from '../../../../components/NativePicker';
 import { useRevealedRef } from '../../../../components/sheet/useScrollReveal';
-import { Touchable } from '../../../../components/Touchable';
-import { MIN_TARGET_SIZE, RADIUS } from '../../../../constants/theme';
-import { useTheme } from '../../../../context/ThemeContext';
 import { useDateFormatter } from '../../../../hooks/useDateFormatter';
+import { TimeButton } from './TimeButton';
 import { TimeRow } from './TimeRow';
 
 /**
@@ -15,7 +12,6 @@ import { TimeRow } from './TimeRow';
  */
 export function DateTimeRow({ label, valueAt, hasError, openMode, onOpenModeChange, onPick }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatShortDate, formatTime } = useDateFormatter();
   const rowRef = useRevealedRef(openMode);
 
@@ -24,22 +20,20 @@ export function DateTimeRow({ label, valueAt, hasError, openMode, onOpenModeChan
     onOpenModeChange(mode === openMode ? null : mode);
   }
 
+  function getHighlightColor(mode) {
+    if (hasError && mode === 'time') return 'danger';
+    return mode === openMode ? 'accent' : undefined;
+  }
+
   function renderButton(mode, text) {
-    const highlight = (hasError && mode === 'time' && 'danger') || (mode === openMode && 'accent');
     return (
-      <Touchable
+      <TimeButton
+        text={text}
+        highlightColor={getHighlightColor(mode)}
         aria-label={t(`sessions.form.${mode}Label`, { label, value: text })}
         aria-expanded={mode === openMode}
         onPress={() => togglePicker(mode)}
-        style={[
-          styles.button,
-          { backgroundColor: colors.surface, borderColor: colors[highlight || 'surface'] },
-        ]}
-      >
-        <AppText weight="medium" color={highlight || 'text'}>
-          {text}
-        </AppText>
-      </Touchable>
+      />
     );
   }
 
@@ -61,15 +55,3 @@ export function DateTimeRow({ label, valueAt, hasError, openMode, onOpenModeChan
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: MIN_TARGET_SIZE,
-    minWidth: 70,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 10,
-    borderWidth: 1.5,
-    borderRadius: RADIUS.inset,
-  },
-});

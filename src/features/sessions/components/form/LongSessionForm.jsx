@@ -16,6 +16,7 @@ import { formatSessionLength } from '../../../../i18n/formatDuration';
 import { longSessionKept } from '../../../../store/longSessionSlice';
 import { selectNow, selectPriorityById } from '../../../../store/selectors';
 import { useRangeForm } from '../../hooks/useRangeForm';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { editSession } from '../../services/sessionCommands';
 import { DateTimeRow } from './DateTimeRow';
 import { RangeNotices } from './RangeNotices';
@@ -28,6 +29,7 @@ export function LongSessionForm({ runningSession }) {
   const navigation = useNavigation();
   const { formatDayAndTime, formatTime } = useDateFormatter();
   const { submitCommand, failureMessage } = useFormSubmission();
+  const { showStopToast } = useUndoToast();
   const [openMode, setOpenMode] = useState(null);
 
   const now = useSelector(selectNow);
@@ -41,7 +43,9 @@ export function LongSessionForm({ runningSession }) {
   const { endAt } = rangeForm.range;
 
   function endSession() {
-    submitCommand(editSession({ id, changes: { endAt } }));
+    submitCommand(editSession({ id, changes: { endAt } }), ({ session, undoSteps }) =>
+      showStopToast(session, undoSteps),
+    );
   }
 
   function keepSession() {

@@ -5,6 +5,7 @@ import { Notice } from '../../../../components/Notice';
 import { useRevealedRef } from '../../../../components/sheet/useScrollReveal';
 import { moveEdge } from '../../../../domain/rangeDraft';
 import { findTrimmedEdge } from '../../../../domain/ranges';
+import { findNeighbourChanges } from '../../../../domain/sessionEdits';
 import { useDateFormatter } from '../../../../hooks/useDateFormatter';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import { selectPriorities } from '../../../../store/selectors';
@@ -19,22 +20,23 @@ export function RangeNotices({ rangeForm, isPickerOpen }) {
   // Scrolling to the error would move an open picker under the user's finger.
   const errorRef = useRevealedRef(!isPickerOpen && errorMessage);
 
-  function describeEdge(textKey, edge, session) {
-    const [[edgeName, edgeAt]] = Object.entries(edge);
+  /** `changes` has one key: 'startAt', 'endAt' or 'deleted'. */
+  function describeChanges(textKey, changes, session) {
     const { name } = priorities.find((priority) => priority.id === session.priorityId);
-    return t(`sessions.form.${textKey}.${edgeName}`, { name, time: formatTime(edgeAt) });
+    const time = changes.deleted ? undefined : formatTime(changes.startAt ?? changes.endAt);
+    return t(`sessions.form.${textKey}.${Object.keys(changes)[0]}`, { name, time });
   }
 
   function listFixes(otherSession) {
     const ownEdge = findTrimmedEdge(range, otherSession);
-    const otherEdge = findTrimmedEdge(otherSession, range);
+    const otherChanges = findNeighbourChanges(otherSession, range);
     return [
       ownEdge && {
-        label: describeEdge('moveOwnEdge', ownEdge, otherSession),
+        label: describeChanges('moveOwnEdge', ownEdge, otherSession),
         onPress: () => updateDraft(moveEdge, ownEdge),
       },
-      otherEdge && {
-        label: describeEdge('trimOther', otherEdge, otherSession),
+      otherChanges && {
+        label: describeChanges('trimOther', otherChanges, otherSession),
         onPress: () => addTrim(otherSession.id),
       },
     ].filter(Boolean);
@@ -42,12 +44,12 @@ export function RangeNotices({ rangeForm, isPickerOpen }) {
 
   return (
     <>
-      {trims.map(({ session, edge }) => (
+      {trims.map(({ session, changes }) => (
         <Notice
           key={session.id}
           tone="accent"
           icon={Scissors}
-          message={describeEdge('pendingTrim', edge, session)}
+          message={describeChanges('pendingTrim', changes, session)}
           actions={[{ label: t('common.undo'), onPress: () => removeTrim(session.id) }]}
         />
       ))}

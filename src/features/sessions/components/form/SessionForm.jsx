@@ -32,7 +32,8 @@ export function SessionForm({
     (priority) => !priority.archived || priority.id === storedSession?.priorityId,
   );
   const initialNote = storedSession?.note ?? null;
-  const [priorityId, setPriorityId] = useState(() => storedSession?.priorityId ?? priorities[0].id);
+  const initialPriorityId = storedSession?.priorityId ?? priorities[0].id;
+  const [priorityId, setPriorityId] = useState(initialPriorityId);
   const [noteText, setNoteText] = useState(initialNote ?? '');
   const rangeForm = useRangeForm({ initialRange, storedSession, dayAt });
   const note = normalizeNote(noteText);
@@ -48,7 +49,9 @@ export function SessionForm({
     <Sheet
       title={title}
       height={rangeForm.range.endAt === null ? RUNNING_SHEET_HEIGHT : SHEET_HEIGHT}
-      hasUnsavedText={note !== initialNote}
+      hasUnsavedChanges={
+        note !== initialNote || priorityId !== initialPriorityId || rangeForm.isEdited
+      }
       failureMessage={failureMessage}
       footer={
         <SheetActions

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../../../components/AppText';
+import { useSelector } from 'react-redux';
 import { createDurationOption } from '../../../../components/createDurationOption';
 import { Field } from '../../../../components/Field';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { Stepper } from '../../../../components/Stepper';
 import {
+  moveEdge,
   pickDuration,
   pickEndDate,
   pickEndTime,
@@ -16,8 +16,10 @@ import {
 import { MAX_ENTERED_DURATION_MS } from '../../../../domain/sessionRules';
 import { countWholeMinutes, MINUTE_MS } from '../../../../domain/time';
 import { formatSessionLength } from '../../../../i18n/formatDuration';
+import { selectNow } from '../../../../store/selectors';
 import { DateTimeRow } from './DateTimeRow';
 import { RangeNotices } from './RangeNotices';
+import { TimeButton } from './TimeButton';
 import { TimePanel } from './TimePanel';
 import { TimeRow } from './TimeRow';
 
@@ -37,8 +39,14 @@ function getInvalidEdge(error, range) {
 /** The start, end and duration of `rangeForm`, the result of useRangeForm. */
 export function TimeField({ rangeForm }) {
   const { t } = useTranslation();
+  const now = useSelector(selectNow);
   const [openPicker, setOpenPicker] = useState({ edge: null, mode: null });
   const { range, error, updateDraft } = rangeForm;
+
+  function openEndPicker() {
+    updateDraft(moveEdge, { endAt: now });
+    setOpenPicker({ edge: 'end', mode: 'time' });
+  }
 
   function renderDateTimeRow(edge, valueAt) {
     return (
@@ -59,9 +67,11 @@ export function TimeField({ rangeForm }) {
         <TimePanel>
           {renderDateTimeRow('start', range.startAt)}
           <TimeRow label={t('sessions.form.end')}>
-            <AppText color="textMuted" style={styles.runningText}>
-              {t('sessions.form.stillRunning')}
-            </AppText>
+            <TimeButton
+              text={t('sessions.form.stillRunning')}
+              aria-label={t('sessions.form.setEnd')}
+              onPress={openEndPicker}
+            />
           </TimeRow>
         </TimePanel>
         <RangeNotices rangeForm={rangeForm} isPickerOpen={openPicker.mode !== null} />
@@ -100,7 +110,3 @@ export function TimeField({ rangeForm }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  runningText: { paddingRight: 10 },
-});

@@ -7,13 +7,13 @@ import { RADIUS, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { findSwatchName, SWATCHES } from '../../../domain/swatches';
 
-export function ColourField({ value, onChange }) {
+export function SwatchField({ value, onChange }) {
   const { t } = useTranslation();
   const { colors, getPriorityColor } = useTheme();
-  const getColourName = (colour) => t(`priorities.colours.${findSwatchName(colour)}`);
+  const getSwatchLabel = (colour) => t(`priorities.colours.${findSwatchName(colour)}`);
 
   return (
-    <Field label={t('priorities.colour')} detail={getColourName(value)}>
+    <Field label={t('priorities.colour')} detail={getSwatchLabel(value)}>
       <View role="radiogroup" aria-label={t('priorities.colour')} style={styles.grid}>
         {Object.values(SWATCHES).map((colour) => {
           const isSelected = colour === value;
@@ -22,7 +22,7 @@ export function ColourField({ value, onChange }) {
             <Touchable
               key={colour}
               role="radio"
-              aria-label={getColourName(colour)}
+              aria-label={getSwatchLabel(colour)}
               aria-checked={isSelected}
               onPress={() => onChange(colour)}
               style={styles.cell}
