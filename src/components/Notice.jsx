@@ -6,16 +6,21 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** `tone` is 'danger', 'warning' or 'accent'. Each of `actions` is `{ label, onPress }`. */
+/**
+ * `tone` is 'danger', 'warning' or 'accent'. Each of `actions` is `{ label, onPress }`: one is drawn
+ * as a link, several as a choice of buttons.
+ */
 export function Notice({ tone, icon: Icon = CircleAlert, message, actions = [], ref }) {
   const { colors } = useTheme();
   useAnnouncement(message);
+  const isChoice = actions.length > 1;
+  const choiceStyle = [styles.choice, { backgroundColor: colors.surface }];
   return (
     <View ref={ref} style={[styles.notice, { backgroundColor: colors[`${tone}Muted`] }]}>
       <View style={styles.icon}>
         <Icon size={18} color={colors[tone]} />
       </View>
-      <View style={styles.content}>
+      <View style={[styles.content, isChoice && styles.choices]}>
         <AppText
           role="alert"
           variant="label"
@@ -26,8 +31,13 @@ export function Notice({ tone, icon: Icon = CircleAlert, message, actions = [], 
           {message}
         </AppText>
         {actions.map(({ label, onPress }) => (
-          <Touchable key={label} aria-label={label} onPress={onPress} style={styles.action}>
-            <AppText variant="label" color={tone} style={styles.actionLabel}>
+          <Touchable
+            key={label}
+            aria-label={label}
+            onPress={onPress}
+            style={[styles.action, isChoice && choiceStyle]}
+          >
+            <AppText variant="label" color={tone} style={!isChoice && styles.linkLabel}>
               {label}
             </AppText>
           </Touchable>
@@ -45,5 +55,7 @@ const styles = StyleSheet.create({
   // An action that wraps below the message brings its own top padding.
   messageWithActions: { paddingBottom: 0 },
   action: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
+  choice: { width: '100%', paddingHorizontal: SPACING.md, borderRadius: RADIUS.inset },
+  choices: { rowGap: 6, paddingBottom: 10 },
+  linkLabel: { textDecorationLine: 'underline' },
 });

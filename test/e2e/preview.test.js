@@ -136,3 +136,23 @@ test('advancing the clock from the controls delivers the alarm', async () => {
     '5 minutes left for Reading today.',
   );
 });
+
+test('a timer started in Berlin and stopped in London keeps its length', async () => {
+  const preview = await openPreview('sample', { timezoneId: undefined });
+  const devTools = await preview.page.context().newCDPSession(preview.page);
+  async function changeTimeZone(timezoneId) {
+    await devTools.send('Emulation.setTimezoneOverride', { timezoneId });
+    await preview.page.evaluate(() => globalThis.preview.appState.enterForeground());
+  }
+  await changeTimeZone('Europe/Berlin');
+  await preview.pressControl(/^Exercise, /);
+  await preview.advanceMinutes(90);
+
+  await changeTimeZone('Europe/London');
+  await preview.pressControl('Stop');
+  await preview.pressControl('Sessions');
+
+  expect(await listButtonLabels(preview, /^Exercise, .* – /)).toEqual([
+    'Exercise, 1 hour 30 minutes, 14:12 – 15:42',
+  ]);
+});
