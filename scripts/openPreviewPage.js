@@ -19,7 +19,10 @@ async function openPreviewPage(browser, { url, now = DEFAULT_NOW, ...contextOpti
   page.on('request', (request) => requestedUrls.push(request.url()));
   page.on('websocket', (socket) => requestedUrls.push(socket.url()));
 
-  await page.clock.setFixedTime(now);
+  // page.clock also replaces setTimeout, with a version slow enough to distort the benchmark.
+  await page.addInitScript((fixedNow) => {
+    Date.now = () => fixedNow;
+  }, new Date(now).getTime());
   await page.goto(url, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
   await page.getByRole('heading').first().waitFor();
 

@@ -1,3 +1,4 @@
+import { enlargePageCache } from './enlargePageCache';
 import { APPLICATION_ID, SCHEMA_VERSION } from './migrations';
 import { readSchemaVersion } from './prepareDatabase';
 import { RECORD_COLUMNS } from './recordColumns';
@@ -24,6 +25,7 @@ function isTruncated(source, byteCount) {
 }
 
 function passesIntegrityCheck(source) {
+  enlargePageCache(source);
   // A row that violates a CHECK constraint is skipped as invalid; the file is still intact.
   source.execSync('PRAGMA ignore_check_constraints = ON');
   return source.getFirstSync('PRAGMA integrity_check(1)').integrity_check === 'ok';

@@ -1,4 +1,5 @@
 import { countLiveRecords } from '../../../database/countLiveRecords';
+import { enlargePageCache } from '../../../database/enlargePageCache';
 import {
   readEndedSessionBatches,
   readExportedPriorities,
@@ -78,6 +79,7 @@ function restoreSessions({ database, now }, batches) {
  * is missing or deleted there. Takes `{ source, database, now }` and returns the counts.
  */
 export function restoreRecords(restore) {
+  [restore.source, restore.database].forEach(enlargePageCache);
   const fileCounts = countLiveRecords(restore.source);
   const countsBefore = countLiveRecords(restore.database);
   const priorityResult = restorePriorities(restore);
