@@ -36,7 +36,7 @@ const SESSION_FORM_STATES = {
   'form-running': { steps: [pressControl(/^Reading is running/)] },
   'form-overlap': { steps: ENTER_OVERLAP },
   'form-overlap-fixed': { steps: [...ENTER_OVERLAP, pressControl('End Deep work at 10:50')] },
-  'form-in-future': { steps: [openLogSession, pickValue('Start', 'time', '18:00')] },
+  'form-in-future': { steps: [openLogSession, pickValue('End', 'time', '18:00')] },
   'form-end-before-start': { steps: [openLogSession, pickValue('End', 'date', '2027-01-07')] },
   'form-too-long': {
     steps: [

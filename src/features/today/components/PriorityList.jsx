@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../../components/AppText';
+import { SummaryHeading } from '../../../components/SummaryHeading';
 import { SPACING } from '../../../constants/theme';
 import { useBottomInsets } from '../../../hooks/useBottomInsets';
-import { formatDuration, formatSpokenDuration } from '../../../i18n/formatDuration';
 import { selectDayTotals, selectPriorityUsages } from '../../../store/selectors';
 import { PriorityRow } from './PriorityRow';
 
@@ -27,14 +26,11 @@ export function PriorityList() {
       style={styles.list}
       contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}
     >
-      <View style={styles.heading}>
-        <AppText role="heading" variant="cardHeading">
-          {t('priorities.title')}
-        </AppText>
-        <AppText variant="detail" color="textMuted" aria-label={formatTotals(formatSpokenDuration)}>
-          {formatTotals(formatDuration)}
-        </AppText>
-      </View>
+      <SummaryHeading
+        title={t('priorities.title')}
+        formatSummary={formatTotals}
+        style={styles.heading}
+      />
       {usages.map(({ priority, usedMin, remainingMin, isRunning, isNeglected }) => (
         <PriorityRow
           key={priority.id}
@@ -59,11 +55,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: BANNER_OVERLAP + SPACING.lg,
   },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.xs,
-  },
+  heading: { paddingHorizontal: SPACING.xs },
 });

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { ChipGroup } from '../../../../components/ChipGroup';
+import { SummaryHeading } from '../../../../components/SummaryHeading';
 import { SPACING } from '../../../../constants/theme';
 import { createWeekChart, listChartablePriorities } from '../../../../domain/weekChart';
 import { useDateFormatter } from '../../../../hooks/useDateFormatter';
-import { formatDuration, formatSpokenDuration } from '../../../../i18n/formatDuration';
 import { selectNow, selectPriorities } from '../../../../store/selectors';
 import { WeekChart } from './WeekChart';
 
@@ -35,18 +34,7 @@ export function WeekChartCard({ week, sessions, selectedDayStartAt, onSelectDay 
 
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
-        <AppText role="heading" variant="cardHeading">
-          {title}
-        </AppText>
-        <AppText
-          variant="detail"
-          color="textMuted"
-          aria-label={formatAverage(formatSpokenDuration)}
-        >
-          {formatAverage(formatDuration)}
-        </AppText>
-      </View>
+      <SummaryHeading title={title} formatSummary={formatAverage} />
       <ChipGroup
         isCompact
         label={t('sessions.chart.filter')}
@@ -62,11 +50,4 @@ export function WeekChartCard({ week, sessions, selectedDayStartAt, onSelectDay 
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: 14, paddingBottom: 10 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
 });

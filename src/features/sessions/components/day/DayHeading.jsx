@@ -3,14 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../../../components/AppText';
 import { IconButton } from '../../../../components/IconButton';
+import { SummaryHeading } from '../../../../components/SummaryHeading';
 import { SPACING } from '../../../../constants/theme';
 import { countWholeMinutes, getDayStartAt } from '../../../../domain/time';
 import { sumUsedMs } from '../../../../domain/usage';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useDateFormatter } from '../../../../hooks/useDateFormatter';
-import { formatDuration, formatSpokenDuration } from '../../../../i18n/formatDuration';
 import { selectNow } from '../../../../store/selectors';
 
 export function DayHeading({ day, sessions, onSelectDay }) {
@@ -28,18 +27,7 @@ export function DayHeading({ day, sessions, onSelectDay }) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
-        <AppText role="heading" variant="cardHeading">
-          {title}
-        </AppText>
-        <AppText
-          variant="detail"
-          color="textMuted"
-          aria-label={formatSummary(formatSpokenDuration)}
-        >
-          {formatSummary(formatDuration)}
-        </AppText>
-      </View>
+      <SummaryHeading isStacked title={title} formatSummary={formatSummary} style={styles.texts} />
       <IconButton
         icon={ChevronLeft}
         label={t('sessions.previousDay')}
