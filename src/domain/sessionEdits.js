@@ -38,7 +38,8 @@ export function getNeighbourTrims(range, neighbours, trimSessionIds) {
 
 /**
  * Returns the first error in the times of `session`, or null. Times equal to those of
- * `storedSession` are always valid. The neighbours in `trimSessionIds` count as shortened.
+ * `storedSession` are always valid. A neighbour in `trimSessionIds` is no overlap if
+ * `findNeighbourChanges` can clear it.
  */
 export function validateSessionTimes({ session, storedSession, neighbours, trimSessionIds, now }) {
   if (session.startAt === storedSession?.startAt && session.endAt === storedSession.endAt) {

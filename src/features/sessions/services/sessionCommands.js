@@ -33,8 +33,8 @@ function commitValidSession(context, enteredSession, { storedSession, trimSessio
 }
 
 /**
- * Stores a past session and returns `{ session }`. The partly overlapping sessions in
- * `trimSessionIds` are shortened in the same transaction.
+ * Stores a past session and returns `{ session }`. The overlapping sessions in `trimSessionIds` are
+ * shortened in the same transaction, or deleted where `findNeighbourChanges` allows that.
  */
 export const logSession = defineCommand((context, parameters) => {
   const { priorityId, startAt, endAt, note, trimSessionIds } = parameters;
